@@ -1,0 +1,4 @@
+import type { Context } from "../../src/http/route";
+import type { SampleAccounts } from "./accounts";
+
+export async function insertSampleInsurerLocations(_context: Context, _accounts: SampleAccounts): Promise<void> {}

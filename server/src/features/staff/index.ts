@@ -1,0 +1,4 @@
+import type { Feature } from "../feature";
+import { staffSessionRoutes } from "./staffRoutes";
+
+export const staffFeature: Feature = { routes: staffSessionRoutes };
