@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { policyRoutes } from "./routes";
 
-export const policiesFeature: Feature = { routes: [] };
+export const policiesFeature: Feature = { routes: policyRoutes };
