@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."claim_number_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -23,35 +24,57 @@ CREATE TABLE "access_tokens" (
 CREATE TABLE "claim_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "claim_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"claim_id" uuid NOT NULL,
+	"kind" text NOT NULL,
 	"status" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"note" text,
 	"staff_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "claim_photos" (
+	"claim_id" uuid NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"prompt" text NOT NULL,
+	"sort_index" integer NOT NULL,
+	CONSTRAINT "claim_photos_claim_id_photo_id_pk" PRIMARY KEY("claim_id","photo_id")
+);
+--> statement-breakpoint
 CREATE TABLE "claims" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"claim_number" text NOT NULL,
+	"request_hash" text NOT NULL,
 	"user_id" uuid,
 	"claimant_name" text NOT NULL,
 	"claimant_email" text NOT NULL,
 	"claimant_phone" text NOT NULL,
 	"policy_id" uuid NOT NULL,
+	"policy_number" text NOT NULL,
 	"plate" text NOT NULL,
+	"coverage" text NOT NULL,
+	"sum_insured" numeric(14, 2) NOT NULL,
+	"deductible" numeric(14, 2) NOT NULL,
+	"extensions" text[] NOT NULL,
 	"incident_at" timestamp (3) with time zone NOT NULL,
 	"incident_time_zone" text NOT NULL,
 	"incident_date" date NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"landmark" text,
 	"type" text NOT NULL,
 	"description" text NOT NULL,
+	"has_injuries" boolean,
+	"is_drivable" boolean,
+	"other_party_name" text,
+	"other_party_phone" text,
+	"other_party_plate" text,
+	"other_party_insurer" text,
+	"is_late_notice" boolean DEFAULT false NOT NULL,
 	"via_app" boolean DEFAULT true NOT NULL,
 	"status" text NOT NULL,
 	"survey_slot_id" uuid,
 	"workshop_id" uuid,
 	"repair_eta" date,
 	"approved_amount" numeric(14, 2),
-	"deductible" numeric(14, 2) NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "claims_claimNumber_unique" UNIQUE("claim_number")
 );
@@ -169,6 +192,8 @@ CREATE TABLE "vehicles" (
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_photos" ADD CONSTRAINT "claim_photos_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_photos" ADD CONSTRAINT "claim_photos_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_survey_slot_id_survey_slots_id_fk" FOREIGN KEY ("survey_slot_id") REFERENCES "public"."survey_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -183,6 +208,7 @@ ALTER TABLE "survey_slots" ADD CONSTRAINT "survey_slots_location_id_insurer_loca
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_user_id_index" ON "access_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "claim_events_claim_id_index" ON "claim_events" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "claim_photos_photo_id_index" ON "claim_photos" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "claims_user_id_created_at_id_index" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_survey_slot_id_index" ON "claims" USING btree ("survey_slot_id");--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
