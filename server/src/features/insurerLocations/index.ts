@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { insurerLocationStaffRoutes } from "./staffRoutes";
 
-export const insurerLocationsFeature: Feature = { routes: [] };
+export const insurerLocationsFeature: Feature = { routes: insurerLocationStaffRoutes };
