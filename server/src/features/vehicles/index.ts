@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { vehicleRoutes } from "./routes";
 
-export const vehiclesFeature: Feature = { routes: [] };
+export const vehiclesFeature: Feature = { routes: vehicleRoutes };
