@@ -79,6 +79,28 @@ CREATE TABLE "claims" (
 	CONSTRAINT "claims_claimNumber_unique" UNIQUE("claim_number")
 );
 --> statement-breakpoint
+CREATE TABLE "friend_groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"invite_code" text NOT NULL,
+	"invite_expires_at" timestamp (3) with time zone NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "friend_groups_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"share_until" timestamp (3) with time zone,
+	"last_lat" double precision,
+	"last_lng" double precision,
+	"last_at" timestamp (3) with time zone,
+	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id"),
+	CONSTRAINT "memberships_position_requires_sharing" CHECK ("memberships"."share_until" is not null or "memberships"."last_lat" is null)
+);
+--> statement-breakpoint
 CREATE TABLE "insurer_locations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,
@@ -141,6 +163,41 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "roadside_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "roadside_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"request_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"unit_name" text,
+	"eta_minutes" integer,
+	"reason" text,
+	"staff_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "roadside_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"driver_name" text NOT NULL,
+	"callback_phone" text NOT NULL,
+	"vehicle_id" uuid,
+	"vehicle_plate" text NOT NULL,
+	"vehicle_name" text NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"problem" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"accuracy_meters" double precision,
+	"note" text,
+	"state" text NOT NULL,
+	"unit_name" text,
+	"eta_minutes" integer,
+	"eta_at" timestamp (3) with time zone,
+	"cancel_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (driver_name || ' ' || vehicle_plate || ' ' || replace(vehicle_plate, ' ', '') || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0')) STORED
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"staff_id" uuid NOT NULL,
@@ -198,10 +255,18 @@ ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "claims" ADD CONSTRAINT "claims_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_survey_slot_id_survey_slots_id_fk" FOREIGN KEY ("survey_slot_id") REFERENCES "public"."survey_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_workshop_id_insurer_locations_id_fk" FOREIGN KEY ("workshop_id") REFERENCES "public"."insurer_locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friend_groups" ADD CONSTRAINT "friend_groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_friend_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."friend_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policy_periods" ADD CONSTRAINT "policy_periods_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadside_events" ADD CONSTRAINT "roadside_events_request_id_roadside_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."roadside_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadside_events" ADD CONSTRAINT "roadside_events_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadside_requests" ADD CONSTRAINT "roadside_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadside_requests" ADD CONSTRAINT "roadside_requests_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roadside_requests" ADD CONSTRAINT "roadside_requests_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_slots" ADD CONSTRAINT "survey_slots_location_id_insurer_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."insurer_locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -211,9 +276,19 @@ CREATE INDEX "claim_events_claim_id_index" ON "claim_events" USING btree ("claim
 CREATE INDEX "claim_photos_photo_id_index" ON "claim_photos" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "claims_user_id_created_at_id_index" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_survey_slot_id_index" ON "claims" USING btree ("survey_slot_id");--> statement-breakpoint
+CREATE INDEX "friend_groups_owner_id_index" ON "friend_groups" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_share_until_index" ON "memberships" USING btree ("share_until") WHERE "memberships"."share_until" is not null;--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_expires_at_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "policies_user_id_index" ON "policies" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "roadside_events_request_id_index" ON "roadside_events" USING btree ("request_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "roadside_requests_one_open_per_user" ON "roadside_requests" USING btree ("user_id") WHERE "roadside_requests"."state" not in ('done', 'cancelled');--> statement-breakpoint
+CREATE INDEX "roadside_requests_open_queue" ON "roadside_requests" USING btree ("created_at","id") WHERE "roadside_requests"."state" not in ('done', 'cancelled');--> statement-breakpoint
+CREATE INDEX "roadside_requests_created_at_id_index" ON "roadside_requests" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "roadside_requests_user_id_created_at_id_index" ON "roadside_requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "roadside_requests_vehicle_id_index" ON "roadside_requests" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "roadside_requests_search_text_index" ON "roadside_requests" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "staff_sessions_staff_id_index" ON "staff_sessions" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "survey_slots_start_index" ON "survey_slots" USING btree ("start");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_one_active_per_user" ON "vehicles" USING btree ("user_id") WHERE "vehicles"."is_active";
