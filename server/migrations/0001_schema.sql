@@ -21,6 +21,19 @@ CREATE TABLE "access_tokens" (
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"request_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"code_hmac" text,
+	"attempt_count" integer NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "one_time_codes_email_purpose_pk" PRIMARY KEY("email","purpose"),
+	CONSTRAINT "one_time_codes_requestId_unique" UNIQUE("request_id")
+);
+--> statement-breakpoint
 CREATE TABLE "claim_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "claim_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"claim_id" uuid NOT NULL,
@@ -77,6 +90,14 @@ CREATE TABLE "claims" (
 	"approved_amount" numeric(14, 2),
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "claims_claimNumber_unique" UNIQUE("claim_number")
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "friend_groups" (
@@ -255,6 +276,7 @@ ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "claims" ADD CONSTRAINT "claims_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_survey_slot_id_survey_slots_id_fk" FOREIGN KEY ("survey_slot_id") REFERENCES "public"."survey_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_workshop_id_insurer_locations_id_fk" FOREIGN KEY ("workshop_id") REFERENCES "public"."insurer_locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friend_groups" ADD CONSTRAINT "friend_groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_friend_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."friend_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -276,6 +298,9 @@ CREATE INDEX "claim_events_claim_id_index" ON "claim_events" USING btree ("claim
 CREATE INDEX "claim_photos_photo_id_index" ON "claim_photos" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "claims_user_id_created_at_id_index" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_survey_slot_id_index" ON "claims" USING btree ("survey_slot_id");--> statement-breakpoint
+CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "feedback_created_at_id_index" ON "feedback" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_search_index" ON "feedback" USING gin (("subject" || ' ' || "text") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "friend_groups_owner_id_index" ON "friend_groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_share_until_index" ON "memberships" USING btree ("share_until") WHERE "memberships"."share_until" is not null;--> statement-breakpoint

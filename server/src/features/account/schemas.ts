@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createTextSchema, phoneSchema } from "../../http/schemas";
 import { LANGUAGES } from "./tables";
 
 export const profileSchema = z
@@ -15,3 +16,20 @@ export const profileSchema = z
     createdAt: z.date(),
   })
   .meta({ id: "Profile" });
+
+export const profileInputSchema = z.object({
+  name: createTextSchema(100),
+  phone: phoneSchema,
+  language: z.enum(LANGUAGES),
+});
+
+export const profileChangesSchema = profileInputSchema
+  .extend({
+    isClaimAlertEnabled: z.boolean(),
+    isRoadsideAlertEnabled: z.boolean(),
+    isQuoteAlertEnabled: z.boolean(),
+    isInboxAlertEnabled: z.boolean(),
+  })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, "At least one property is required")
+  .meta({ id: "ProfileChanges" });

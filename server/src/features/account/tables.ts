@@ -21,3 +21,5 @@ export const users = pgTable("users", {
   notificationSequence: integer().notNull().default(0),
   createdAt: instant().notNull(),
 });
+
+export type User = typeof users.$inferSelect;

@@ -1,4 +1,9 @@
 import type { Feature } from "../feature";
 import { deleteExpiredTokensJob } from "./accessTokens";
+import { deleteExpiredCodesJob, sendCodeJob } from "./codes";
+import { authRoutes } from "./routes";
 
-export const authFeature: Feature = { routes: [], jobs: [deleteExpiredTokensJob] };
+export const authFeature: Feature = {
+  routes: authRoutes,
+  jobs: [sendCodeJob, deleteExpiredCodesJob, deleteExpiredTokensJob],
+};

@@ -1,3 +1,5 @@
 import type { Feature } from "../feature";
+import { feedbackRoutes } from "./routes";
+import { feedbackStaffRoutes } from "./staffRoutes";
 
-export const feedbackFeature: Feature = { routes: [] };
+export const feedbackFeature: Feature = { routes: [...feedbackRoutes, ...feedbackStaffRoutes] };

@@ -1,0 +1,31 @@
+import { eq, sql } from "drizzle-orm";
+import { revokeAccessTokens } from "../auth/accessTokens";
+import type { RequestContext } from "../auth/attemptLimits";
+import { verifyCode } from "../auth/codes";
+import { oneTimeCodes } from "../auth/tables";
+import { releasePhotos } from "../photos/service";
+import { photos } from "../photos/tables";
+import { confirmPassword, getUser } from "./service";
+import { users } from "./tables";
+
+/** Foreign keys delete the user's other records, free their policies and detach their claims. */
+export async function deleteUser(
+  context: RequestContext & { userId: string },
+  confirmation: { password: string } | { code: string },
+): Promise<void> {
+  const { userId } = context;
+  const { email } = await getUser(context.db, userId);
+  if ("password" in confirmation) await confirmPassword(context, email, confirmation.password);
+  else await verifyCode(context, "account_deletion", { email, code: confirmation.code });
+
+  await context.db.transaction(async (db) => {
+    const transactionContext = { ...context, db };
+    await releasePhotos(
+      transactionContext,
+      sql`${photos.userId} = ${userId} and (${photos.purpose} is null or ${photos.purpose} = 'receipt')`,
+    );
+    await db.delete(oneTimeCodes).where(eq(oneTimeCodes.email, email));
+    await revokeAccessTokens(db, userId);
+    await db.delete(users).where(eq(users.id, userId));
+  });
+}
