@@ -34,6 +34,38 @@ CREATE TABLE "one_time_codes" (
 	CONSTRAINT "one_time_codes_requestId_unique" UNIQUE("request_id")
 );
 --> statement-breakpoint
+CREATE TABLE "claim_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "claim_documents_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"claim_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text,
+	"status" text NOT NULL,
+	"photo_id" uuid,
+	"retake_reason" text,
+	"staff_id" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "claim_documents_one_per_photo" UNIQUE("photo_id")
+);
+--> statement-breakpoint
+CREATE TABLE "claim_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "claim_messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"claim_id" uuid NOT NULL,
+	"staff_id" uuid,
+	"body" text NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claim_notes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "claim_notes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"claim_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "claim_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "claim_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"claim_id" uuid NOT NULL,
@@ -41,6 +73,8 @@ CREATE TABLE "claim_events" (
 	"status" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"note" text,
+	"workshop_id" uuid,
+	"repair_eta" date,
 	"staff_id" uuid
 );
 --> statement-breakpoint
@@ -88,6 +122,11 @@ CREATE TABLE "claims" (
 	"workshop_id" uuid,
 	"repair_eta" date,
 	"approved_amount" numeric(14, 2),
+	"version" integer DEFAULT 0 NOT NULL,
+	"next_action" text DEFAULT 'none' NOT NULL,
+	"next_actor" text DEFAULT 'none' NOT NULL,
+	"waiting_since" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(' ' || claim_number || ' ' || plate || ' ' || claimant_name)) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "claims_claimNumber_unique" UNIQUE("claim_number")
 );
@@ -268,7 +307,15 @@ CREATE TABLE "vehicles" (
 );
 --> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_documents" ADD CONSTRAINT "claim_documents_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_documents" ADD CONSTRAINT "claim_documents_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_documents" ADD CONSTRAINT "claim_documents_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_messages" ADD CONSTRAINT "claim_messages_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_messages" ADD CONSTRAINT "claim_messages_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_notes" ADD CONSTRAINT "claim_notes_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_notes" ADD CONSTRAINT "claim_notes_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_workshop_id_insurer_locations_id_fk" FOREIGN KEY ("workshop_id") REFERENCES "public"."insurer_locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_photos" ADD CONSTRAINT "claim_photos_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_photos" ADD CONSTRAINT "claim_photos_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -294,10 +341,21 @@ ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_accou
 ALTER TABLE "survey_slots" ADD CONSTRAINT "survey_slots_location_id_insurer_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."insurer_locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_user_id_index" ON "access_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "claim_documents_claim_id_index" ON "claim_documents" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "claim_messages_claim_id_sequence_index" ON "claim_messages" USING btree ("claim_id","sequence");--> statement-breakpoint
+CREATE INDEX "claim_messages_unread_by_staff_index" ON "claim_messages" USING btree ("claim_id") WHERE "claim_messages"."read_at" is null and "claim_messages"."staff_id" is null;--> statement-breakpoint
+CREATE INDEX "claim_notes_claim_id_index" ON "claim_notes" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "claim_events_claim_id_index" ON "claim_events" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "claim_photos_photo_id_index" ON "claim_photos" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "claims_user_id_created_at_id_index" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_survey_slot_id_index" ON "claims" USING btree ("survey_slot_id");--> statement-breakpoint
+CREATE INDEX "claims_policy_id_incident_date_index" ON "claims" USING btree ("policy_id","incident_date");--> statement-breakpoint
+CREATE INDEX "claims_waiting_since_id_index" ON "claims" USING btree ("waiting_since","id");--> statement-breakpoint
+CREATE INDEX "claims_status_waiting_since_id_index" ON "claims" USING btree ("status","waiting_since","id");--> statement-breakpoint
+CREATE INDEX "claims_next_actor_waiting_since_id_index" ON "claims" USING btree ("next_actor","waiting_since","id");--> statement-breakpoint
+CREATE INDEX "claims_next_actor_status_index" ON "claims" USING btree ("next_actor","status");--> statement-breakpoint
+CREATE INDEX "claims_open_queue_index" ON "claims" USING btree ("waiting_since","id") WHERE "claims"."status" <> 'closed';--> statement-breakpoint
+CREATE INDEX "claims_search_index" ON "claims" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feedback_created_at_id_index" ON "feedback" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_search_index" ON "feedback" USING gin (("subject" || ' ' || "text") gin_trgm_ops);--> statement-breakpoint

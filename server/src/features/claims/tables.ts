@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -46,8 +47,31 @@ export const PHOTO_PROMPTS = [
   "other",
 ] as const;
 
-export const CLAIM_EVENT_KINDS = ["status_changed", "survey_rescheduled", "survey_cancelled"] as const;
+export const CLAIM_EVENT_KINDS = [
+  "status_changed",
+  "survey_rescheduled",
+  "survey_cancelled",
+  "repair_updated",
+] as const;
 export type ClaimEventKind = (typeof CLAIM_EVENT_KINDS)[number];
+
+export const NEXT_ACTORS = ["driver", "insurer", "workshop", "none"] as const;
+export type NextActor = (typeof NEXT_ACTORS)[number];
+
+export const NEXT_ACTIONS = [
+  "book_survey",
+  "attend_survey",
+  "record_survey",
+  "send_documents",
+  "review_documents",
+  "decide_claim",
+  "arrange_repair",
+  "finish_repair",
+  "collect_car",
+  "close_claim",
+  "none",
+] as const;
+export type NextAction = (typeof NEXT_ACTIONS)[number];
 
 export const claimNumberSequence = pgSequence("claim_number_sequence");
 
@@ -97,9 +121,31 @@ export const claims = pgTable(
     workshopId: uuid().references(() => insurerLocations.id),
     repairEta: date(),
     approvedAmount: money(),
+    /** Counts the claim's events. A staff edit names the version that it is based on. */
+    version: integer().notNull().default(0),
+    // `refreshNextAction` maintains these three columns, and replaces their defaults at the first event.
+    nextAction: text({ enum: NEXT_ACTIONS }).notNull().default("none"),
+    nextActor: text({ enum: NEXT_ACTORS }).notNull().default("none"),
+    waitingSince: instant().notNull().defaultNow(),
+    /** Every word follows a space, so that a short search can match the start of a word. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`lower(' ' || claim_number || ' ' || plate || ' ' || claimant_name)`),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.createdAt, table.id), index().on(table.surveySlotId)],
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.surveySlotId),
+    index().on(table.policyId, table.incidentDate),
+    index().on(table.waitingSince, table.id),
+    index().on(table.status, table.waitingSince, table.id),
+    index().on(table.nextActor, table.waitingSince, table.id),
+    index().on(table.nextActor, table.status),
+    index("claims_open_queue_index")
+      .on(table.waitingSince, table.id)
+      .where(sql`${table.status} <> 'closed'`),
+    index("claims_search_index").using("gin", table.searchText.op("gin_trgm_ops")),
+  ],
 );
 
 export type ClaimRow = typeof claims.$inferSelect;
@@ -131,6 +177,9 @@ export const claimEvents = pgTable(
     status: text({ enum: CLAIM_STATUSES }).notNull(),
     at: instant().notNull(),
     note: text(),
+    // The claim's workshop and estimate after the event.
+    workshopId: uuid().references(() => insurerLocations.id),
+    repairEta: date(),
     /** Null when the driver made the change. */
     staffId: uuid().references(() => staffAccounts.id),
   },
