@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { claimRoutes } from "./routes";
 
-export const claimsFeature: Feature = { routes: [] };
+export const claimsFeature: Feature = { routes: claimRoutes };
