@@ -4,7 +4,7 @@ import type { Context } from "../../http/route";
 import { isSlotBookable } from "../surveySlots/availability";
 import { getRescheduleDeadline, releaseSlot, reserveSlot } from "../surveySlots/booking";
 import { surveySlots } from "../surveySlots/tables";
-import { recordClaimEvent } from "./events";
+import { assertClaimVersion, recordClaimEvent } from "./events";
 import { claims, type ClaimRow } from "./tables";
 
 type BookingActor = { role: "driver"; userId: string } | { role: "staff"; staffId: string; version: number };
@@ -21,6 +21,7 @@ export async function bookSurvey(
     .where(and(eq(claims.id, claimId), actor.role === "driver" ? eq(claims.userId, actor.userId) : undefined))
     .for("no key update");
   if (!claim) throw createNotFoundError("Claim", claimId);
+  if (actor.role === "staff") assertClaimVersion(claim, actor.version);
   if (claim.surveySlotId === slotId) return claim;
   if (claim.status !== "submitted" && claim.status !== "survey_scheduled") {
     throw new ApiError(409, "survey_not_bookable", `Claim takes no survey booking: status=${claim.status}`);
