@@ -3,8 +3,10 @@ import { revokeAccessTokens } from "../auth/accessTokens";
 import type { RequestContext } from "../auth/attemptLimits";
 import { verifyCode } from "../auth/codes";
 import { oneTimeCodes } from "../auth/tables";
+import { leaveAllGroups } from "../groups/membership";
 import { releasePhotos } from "../photos/service";
 import { photos } from "../photos/tables";
+import { closeRequestsForAccountDeletion } from "../roadside/lifecycle";
 import { confirmPassword, getUser } from "./service";
 import { users } from "./tables";
 
@@ -20,6 +22,8 @@ export async function deleteUser(
 
   await context.db.transaction(async (db) => {
     const transactionContext = { ...context, db };
+    await closeRequestsForAccountDeletion(transactionContext, userId);
+    await leaveAllGroups(transactionContext, userId);
     await releasePhotos(
       transactionContext,
       sql`${photos.userId} = ${userId} and (${photos.purpose} is null or ${photos.purpose} = 'receipt')`,

@@ -4,6 +4,7 @@ import { getCalendarDate } from "../../domain/calendar";
 import { ApiError, createFieldError, createNotFoundError } from "../../http/errors";
 import type { Context } from "../../http/route";
 import { lockUser } from "../account/lock";
+import { assertVehicleHasNoOpenRequest } from "../roadside/lifecycle";
 import type { VehicleInput } from "./schemas";
 import { vehicles } from "./tables";
 
@@ -108,6 +109,7 @@ export function removeVehicle(context: DriverContext, id: string): Promise<void>
   return context.db.transaction(async (db) => {
     await lockUser(db, userId);
     const { isActive } = await getOwnVehicle(db, userId, id);
+    await assertVehicleHasNoOpenRequest(db, id);
     await db.delete(vehicles).where(eq(vehicles.id, id));
     const [oldestVehicle] = isActive ? await listVehicles(db, userId) : [];
     if (oldestVehicle) await db.update(vehicles).set({ isActive: true }).where(eq(vehicles.id, oldestVehicle.id));
