@@ -293,6 +293,60 @@ CREATE TABLE "survey_slots" (
 	CONSTRAINT "survey_slots_booked_range" CHECK ("survey_slots"."booked" between 0 and "survey_slots"."capacity")
 );
 --> statement-breakpoint
+CREATE TABLE "expenses" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"date" date NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"currency" text DEFAULT 'IDR' NOT NULL,
+	"odometer_km" integer,
+	"liters" numeric(7, 3),
+	"full_tank" boolean,
+	"is_previous_fill_missed" boolean DEFAULT false NOT NULL,
+	"is_second_fuel" boolean DEFAULT false NOT NULL,
+	"note" text,
+	"receipt_photo_id" uuid,
+	"import_id" uuid,
+	"entered_at" bigint,
+	CONSTRAINT "expenses_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "expenses_amount_range" CHECK ("expenses"."amount" > 0 and "expenses"."amount" <= 1000000000)
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	"vehicle_id" uuid,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"due_date" date NOT NULL,
+	"notice_days" integer[] NOT NULL,
+	"repeat_months" integer,
+	"anchor_day" integer NOT NULL,
+	"policy_id" uuid,
+	CONSTRAINT "reminders_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "reminders_policy_id_is_id" CHECK ("reminders"."policy_id" = "reminders"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_versions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "tombstones_user_id_kind_id_pk" PRIMARY KEY("user_id","kind","id")
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -339,6 +393,12 @@ ALTER TABLE "roadside_requests" ADD CONSTRAINT "roadside_requests_policy_id_poli
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_slots" ADD CONSTRAINT "survey_slots_location_id_insurer_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."insurer_locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_versions" ADD CONSTRAINT "sync_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_user_id_index" ON "access_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "claim_documents_claim_id_index" ON "claim_documents" USING btree ("claim_id");--> statement-breakpoint
@@ -374,4 +434,11 @@ CREATE INDEX "roadside_requests_vehicle_id_index" ON "roadside_requests" USING b
 CREATE INDEX "roadside_requests_search_text_index" ON "roadside_requests" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "staff_sessions_staff_id_index" ON "staff_sessions" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "survey_slots_start_index" ON "survey_slots" USING btree ("start");--> statement-breakpoint
+CREATE INDEX "expenses_user_id_version_index" ON "expenses" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "expenses_vehicle_id_index" ON "expenses" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "expenses_receipt_photo_id_index" ON "expenses" USING btree ("receipt_photo_id") WHERE "expenses"."receipt_photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "reminders_user_id_version_index" ON "reminders" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "reminders_vehicle_id_index" ON "reminders" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "reminders_policy_id_index" ON "reminders" USING btree ("policy_id") WHERE "reminders"."policy_id" is not null;--> statement-breakpoint
+CREATE INDEX "tombstones_user_id_version_index" ON "tombstones" USING btree ("user_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_one_active_per_user" ON "vehicles" USING btree ("user_id") WHERE "vehicles"."is_active";

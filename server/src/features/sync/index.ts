@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { syncRoutes } from "./routes";
 
-export const syncFeature: Feature = { routes: [] };
+export const syncFeature: Feature = { routes: syncRoutes };
