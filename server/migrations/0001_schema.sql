@@ -201,6 +201,7 @@ CREATE TABLE "policies" (
 	"plate" text NOT NULL,
 	"user_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(policy_number || ' ' || holder_name || ' ' || plate)) STORED NOT NULL,
 	CONSTRAINT "policies_policyNumber_unique" UNIQUE("policy_number")
 );
 --> statement-breakpoint
@@ -215,6 +216,40 @@ CREATE TABLE "policy_periods" (
 	"extensions" text[] NOT NULL,
 	CONSTRAINT "policy_periods_policyId_startDate_unique" UNIQUE("policy_id","start_date"),
 	CONSTRAINT "policy_periods_date_order" CHECK ("policy_periods"."start_date" <= "policy_periods"."end_date")
+);
+--> statement-breakpoint
+CREATE TABLE "quote_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "quote_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"quote_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"premium_offer" numeric(14, 2),
+	"note" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	"staff_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"vehicle_id" uuid,
+	"plate" text NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"year" integer NOT NULL,
+	"driver_name" text NOT NULL,
+	"sum_insured" numeric(14, 2) NOT NULL,
+	"coverage" text NOT NULL,
+	"city" text NOT NULL,
+	"phone" text NOT NULL,
+	"state" text NOT NULL,
+	"premium_offer" numeric(14, 2),
+	"staff_note" text,
+	"driver_response" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_awaiting_staff" boolean GENERATED ALWAYS AS (state in ('sent', 'in_review') or (state = 'offered' and driver_response is not null)) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(driver_name || ' ' || plate)) STORED NOT NULL,
+	CONSTRAINT "quotes_offer_has_premium" CHECK ("quotes"."state" <> 'offered' or "quotes"."premium_offer" is not null)
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -385,6 +420,10 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policy_periods" ADD CONSTRAINT "policy_periods_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_events" ADD CONSTRAINT "quote_events_quote_id_quotes_id_fk" FOREIGN KEY ("quote_id") REFERENCES "public"."quotes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_events" ADD CONSTRAINT "quote_events_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roadside_events" ADD CONSTRAINT "roadside_events_request_id_roadside_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."roadside_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roadside_events" ADD CONSTRAINT "roadside_events_staff_id_staff_accounts_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roadside_requests" ADD CONSTRAINT "roadside_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -425,6 +464,16 @@ CREATE INDEX "memberships_share_until_index" ON "memberships" USING btree ("shar
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_expires_at_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "policies_user_id_index" ON "policies" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "policies_plate_index" ON "policies" USING btree ("plate");--> statement-breakpoint
+CREATE INDEX "policies_created_at_id_index" ON "policies" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "policies_search_text_index" ON "policies" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "quote_events_quote_id_index" ON "quote_events" USING btree ("quote_id");--> statement-breakpoint
+CREATE INDEX "quotes_user_id_created_at_id_index" ON "quotes" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_vehicle_id_index" ON "quotes" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "quotes_created_at_id_index" ON "quotes" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_state_created_at_id_index" ON "quotes" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_is_awaiting_staff_created_at_id_index" ON "quotes" USING btree ("is_awaiting_staff","created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_search_text_index" ON "quotes" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "roadside_events_request_id_index" ON "roadside_events" USING btree ("request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "roadside_requests_one_open_per_user" ON "roadside_requests" USING btree ("user_id") WHERE "roadside_requests"."state" not in ('done', 'cancelled');--> statement-breakpoint
 CREATE INDEX "roadside_requests_open_queue" ON "roadside_requests" USING btree ("created_at","id") WHERE "roadside_requests"."state" not in ('done', 'cancelled');--> statement-breakpoint

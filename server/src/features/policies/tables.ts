@@ -4,6 +4,8 @@ import { instant, money } from "../../db/columns";
 import { users } from "../account/tables";
 
 export const COVERAGE_TYPES = ["comprehensive", "total_loss_only"] as const;
+export type CoverageType = (typeof COVERAGE_TYPES)[number];
+
 export const POLICY_EXTENSIONS = [
   "flood",
   "earthquake",
@@ -12,6 +14,7 @@ export const POLICY_EXTENSIONS = [
   "third_party",
   "personal_accident",
 ] as const;
+export type PolicyExtension = (typeof POLICY_EXTENSIONS)[number];
 
 export const policies = pgTable(
   "policies",
@@ -23,8 +26,16 @@ export const policies = pgTable(
     /** The account that linked the policy. */
     userId: uuid().references(() => users.id, { onDelete: "set null" }),
     createdAt: instant().notNull(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`lower(policy_number || ' ' || holder_name || ' ' || plate)`),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [
+    index().on(table.userId),
+    index().on(table.plate),
+    index().on(table.createdAt, table.id),
+    index().using("gin", table.searchText.op("gin_trgm_ops")),
+  ],
 );
 
 /** A renewal adds a period. Both end dates are covered. */

@@ -1,3 +1,5 @@
 import type { Feature } from "../feature";
+import { quoteRoutes } from "./routes";
+import { quoteStaffRoutes } from "./staffRoutes";
 
-export const quotesFeature: Feature = { routes: [] };
+export const quotesFeature: Feature = { routes: [...quoteRoutes, ...quoteStaffRoutes] };
