@@ -1,3 +1,9 @@
 import type { Feature } from "../feature";
+import { claimTrackingRoutes } from "./routes";
+import { claimProcessingStaffRoutes } from "./staffRoutes";
+import { handleStartedSurveysJob } from "./startedSurveysJob";
 
-export const claimProcessingFeature: Feature = { routes: [] };
+export const claimProcessingFeature: Feature = {
+  routes: [...claimTrackingRoutes, ...claimProcessingStaffRoutes],
+  jobs: [handleStartedSurveysJob],
+};
