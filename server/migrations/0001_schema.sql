@@ -131,6 +131,31 @@ CREATE TABLE "claims" (
 	CONSTRAINT "claims_claimNumber_unique" UNIQUE("claim_number")
 );
 --> statement-breakpoint
+CREATE TABLE "content_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"image_id" uuid,
+	"published_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"event_date" date,
+	"city" text,
+	"venue" text,
+	"is_announced" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "content_items_event_has_date" CHECK (("content_items"."kind" = 'event') = ("content_items"."event_date" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_states" (
+	"user_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "inbox_states_user_id_message_id_pk" PRIMARY KEY("user_id","message_id")
+);
+--> statement-breakpoint
 CREATE TABLE "feedback" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -192,6 +217,20 @@ CREATE TABLE "photos" (
 	"purpose" text,
 	"expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"category" text NOT NULL,
+	"name" text NOT NULL,
+	"address" text,
+	"phone" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "replaced_seed_places" (
+	"id" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "policies" (
@@ -412,6 +451,9 @@ ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "claims" ADD CONSTRAINT "claims_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_survey_slot_id_survey_slots_id_fk" FOREIGN KEY ("survey_slot_id") REFERENCES "public"."survey_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_workshop_id_insurer_locations_id_fk" FOREIGN KEY ("workshop_id") REFERENCES "public"."insurer_locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "content_items" ADD CONSTRAINT "content_items_image_id_photos_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_states" ADD CONSTRAINT "inbox_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_states" ADD CONSTRAINT "inbox_states_message_id_content_items_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."content_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friend_groups" ADD CONSTRAINT "friend_groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_friend_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."friend_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -455,6 +497,12 @@ CREATE INDEX "claims_next_actor_waiting_since_id_index" ON "claims" USING btree 
 CREATE INDEX "claims_next_actor_status_index" ON "claims" USING btree ("next_actor","status");--> statement-breakpoint
 CREATE INDEX "claims_open_queue_index" ON "claims" USING btree ("waiting_since","id") WHERE "claims"."status" <> 'closed';--> statement-breakpoint
 CREATE INDEX "claims_search_index" ON "claims" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "content_items_kind_published_at_id_index" ON "content_items" USING btree ("kind","published_at","id");--> statement-breakpoint
+CREATE INDEX "content_items_event_date_id_index" ON "content_items" USING btree ("event_date","id");--> statement-breakpoint
+CREATE INDEX "content_items_created_at_id_index" ON "content_items" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "content_items_image_id_index" ON "content_items" USING btree ("image_id");--> statement-breakpoint
+CREATE INDEX "content_items_title_index" ON "content_items" USING gin ("title" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "inbox_states_message_id_index" ON "inbox_states" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feedback_created_at_id_index" ON "feedback" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_search_index" ON "feedback" USING gin (("subject" || ' ' || "text") gin_trgm_ops);--> statement-breakpoint
@@ -463,6 +511,7 @@ CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id"
 CREATE INDEX "memberships_share_until_index" ON "memberships" USING btree ("share_until") WHERE "memberships"."share_until" is not null;--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_expires_at_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "places_category_lat_lng_index" ON "places" USING btree ("category","lat","lng");--> statement-breakpoint
 CREATE INDEX "policies_user_id_index" ON "policies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "policies_plate_index" ON "policies" USING btree ("plate");--> statement-breakpoint
 CREATE INDEX "policies_created_at_id_index" ON "policies" USING btree ("created_at","id");--> statement-breakpoint

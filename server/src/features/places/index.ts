@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { placeRoutes } from "./routes";
 
-export const placesFeature: Feature = { routes: [] };
+export const placesFeature: Feature = { routes: placeRoutes };

@@ -1,0 +1,55 @@
+/** Local names by GeoNames name. The first one is displayed; a search matches all, and the GeoNames name. */
+export const LOCAL_CITY_NAMES: Record<string, string[]> = {
+  "Bandar Lampung": ["Bandar Lampung", "Tanjung Karang"],
+  Denpasar: ["Denpasar", "Bali"],
+  Jakarta: ["Jakarta", "DKI", "JKT"],
+  "Jambi City": ["Jambi"],
+  Makassar: ["Makassar", "Makasar", "Ujung Pandang"],
+  Mataram: ["Mataram", "Lombok"],
+  Pematangsiantar: ["Pematangsiantar", "Siantar"],
+  "South Tangerang": ["Tangerang Selatan", "Tangsel"],
+  Surabaya: ["Surabaya", "Suroboyo", "SBY"],
+  Surakarta: ["Surakarta (Solo)", "Solo"],
+  Yogyakarta: ["Yogyakarta", "Jogja", "Jogjakarta", "Yogya", "DIY"],
+};
+
+/** GeoNames also lists this city as "Balikpapan". */
+export const DUPLICATE_CITY_NAMES = ["City of Balikpapan"];
+
+/** By GeoNames admin code. */
+export const PROVINCE_NAMES: Record<string, string> = {
+  "01": "Aceh",
+  "02": "Bali",
+  "03": "Bengkulu",
+  "04": "DKI Jakarta",
+  "05": "Jambi",
+  "07": "Jawa Tengah",
+  "08": "Jawa Timur",
+  "10": "DI Yogyakarta",
+  "11": "Kalimantan Barat",
+  "12": "Kalimantan Selatan",
+  "13": "Kalimantan Tengah",
+  "14": "Kalimantan Timur",
+  "15": "Lampung",
+  "17": "Nusa Tenggara Barat",
+  "18": "Nusa Tenggara Timur",
+  "21": "Sulawesi Tengah",
+  "22": "Sulawesi Tenggara",
+  "24": "Sumatera Barat",
+  "26": "Sumatera Utara",
+  "28": "Maluku",
+  "29": "Maluku Utara",
+  "30": "Jawa Barat",
+  "31": "Sulawesi Utara",
+  "32": "Sumatera Selatan",
+  "33": "Banten",
+  "34": "Gorontalo",
+  "35": "Bangka Belitung",
+  "36": "Papua",
+  "37": "Riau",
+  "38": "Sulawesi Selatan",
+  "39": "Papua Barat",
+  "40": "Kepulauan Riau",
+  "41": "Sulawesi Barat",
+  "42": "Kalimantan Utara",
+};
