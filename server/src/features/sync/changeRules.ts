@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { getCalendarDate } from "../../domain/calendar";
 import {
+  EXPENSE_DEFAULTS,
   expenseFieldsSchema,
   reminderFieldsSchema,
   type Change,
@@ -39,7 +40,7 @@ function refuseInvalidField(error: z.ZodError): Decision {
 }
 
 function decideExpense({ change, ownVehicleIds, now }: RuleInput): Decision {
-  const { data: fields, error } = expenseFieldsSchema.safeParse(change.fields);
+  const { data: fields, error } = expenseFieldsSchema.safeParse({ ...EXPENSE_DEFAULTS, ...change.fields });
   if (error) return refuseInvalidField(error);
   if (!ownVehicleIds.has(fields.vehicleId)) return refuseChange("vehicle_not_found");
   // WIT is the first Indonesian zone to reach a new date.

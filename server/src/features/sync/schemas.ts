@@ -12,30 +12,41 @@ export const expenseFieldsSchema = z.object({
   category: z.enum(EXPENSE_CATEGORIES),
   date: calendarDateSchema,
   amount: z.number().min(0.01).max(1_000_000_000),
-  currency: z
-    .string()
-    .regex(/^[A-Z]{3}$/)
-    .default("IDR"),
-  odometerKm: z.int().min(0).max(9_999_999).nullable().default(null),
-  liters: z.number().min(0).max(2000).nullable().default(null),
-  fullTank: z.boolean().nullable().default(null),
-  isPreviousFillMissed: z.boolean().default(false),
-  isSecondFuel: z.boolean().default(false),
-  note: createTextSchema(1000, 0).nullable().default(null),
-  receiptPhotoId: idSchema.nullable().default(null),
-  importId: idSchema.nullable().default(null),
-  enteredAt: timestampSchema.nullable().default(null),
+  currency: z.string().regex(/^[A-Z]{3}$/),
+  odometerKm: z.int().min(0).max(9_999_999).nullable(),
+  liters: z.number().min(0).max(2000).nullable(),
+  fullTank: z.boolean().nullable(),
+  isPreviousFillMissed: z.boolean(),
+  isSecondFuel: z.boolean(),
+  note: createTextSchema(1000, 0).nullable(),
+  receiptPhotoId: idSchema.nullable(),
+  importId: idSchema.nullable(),
+  enteredAt: timestampSchema.nullable(),
 });
 
+/** The values of the fields that a pushed expense may leave out. */
+export const EXPENSE_DEFAULTS: Partial<ExpenseFields> = {
+  currency: "IDR",
+  odometerKm: null,
+  liters: null,
+  fullTank: null,
+  isPreviousFillMissed: false,
+  isSecondFuel: false,
+  note: null,
+  receiptPhotoId: null,
+  importId: null,
+  enteredAt: null,
+};
+
 export const reminderFieldsSchema = z.object({
-  vehicleId: idSchema.nullable().default(null),
+  vehicleId: idSchema.nullable(),
   type: z.enum(REMINDER_TYPES),
   title: createTextSchema(100),
   dueDate: calendarDateSchema,
-  noticeDays: z.array(z.literal(NOTICE_DAYS)).max(NOTICE_DAYS.length),
-  repeatMonths: z.int().min(1).max(120).nullable().default(null),
+  noticeDays: z.array(z.union(NOTICE_DAYS.map((day) => z.literal(day)))).max(NOTICE_DAYS.length),
+  repeatMonths: z.int().min(1).max(120).nullable(),
   anchorDay: z.int().min(1).max(31),
-  policyId: idSchema.nullable().default(null),
+  policyId: idSchema.nullable(),
 });
 
 const recordKeySchema = z.object({ kind: z.enum(RECORD_KINDS), id: idSchema });
@@ -81,8 +92,8 @@ export const pullQuerySchema = z.object({
 
 export const pullResultSchema = z
   .object({
-    expenses: z.array(expenseFieldsSchema.required().extend(stampShape).meta({ id: "SyncedExpense" })),
-    reminders: z.array(reminderFieldsSchema.required().extend(stampShape).meta({ id: "SyncedReminder" })),
+    expenses: z.array(expenseFieldsSchema.extend(stampShape).meta({ id: "SyncedExpense" })),
+    reminders: z.array(reminderFieldsSchema.extend(stampShape).meta({ id: "SyncedReminder" })),
     tombstones: z.array(recordKeySchema.extend(stampShape)),
     cursor: z.int(),
     hasMore: z.boolean(),

@@ -89,7 +89,7 @@ export const reminders = pgTable(
     type: text({ enum: REMINDER_TYPES }).notNull(),
     title: text().notNull(),
     dueDate: date().notNull(),
-    noticeDays: integer().$type<(typeof NOTICE_DAYS)[number]>().array().notNull(),
+    noticeDays: integer().array().$type<(typeof NOTICE_DAYS)[number][]>().notNull(),
     repeatMonths: integer(),
     anchorDay: integer().notNull(),
     policyId: uuid(),
