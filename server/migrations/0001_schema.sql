@@ -329,7 +329,7 @@ CREATE TABLE "roadside_requests" (
 	"cancel_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (driver_name || ' ' || vehicle_plate || ' ' || replace(vehicle_plate, ' ', '') || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0')) STORED
+	"search_text" text GENERATED ALWAYS AS (lower(driver_name || ' ' || vehicle_plate || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0'))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (

@@ -102,7 +102,10 @@ describe("repeating a request ID", () => {
     const { body: request } = await sendRequest(driver);
     await server.db.update(policies).set({ userId: null }).where(eq(policies.id, driver.policy.id));
 
-    expect((await sendRequest(driver, { id: request.id })).body).toEqual(request);
+    expect((await sendRequest(driver, { id: request.id })).body).toEqual({
+      ...request,
+      serverTime: expect.any(String),
+    });
   });
 
   it("refuses other content", async () => {

@@ -30,6 +30,8 @@ export const groupSchema = z
     inviteExpiresAt: z.date(),
     maxMemberCount: z.number(),
     members: z.array(groupMemberSchema),
+    /** Lets a phone with a wrong clock drop positions at the right time. */
+    serverTime: z.date(),
   })
   .meta({ id: "Group" });
 

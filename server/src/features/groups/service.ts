@@ -37,7 +37,7 @@ export async function getGroupView({ db, now, userId }: DriverContext, groupId: 
       position: shareUntil && lat !== null && lng !== null && at ? { lat, lng, at } : null,
     };
   });
-  return { ...group, maxMemberCount: MAX_MEMBER_COUNT, members };
+  return { ...group, maxMemberCount: MAX_MEMBER_COUNT, members, serverTime: now };
 }
 
 async function insertMembership({ db, now, userId }: DriverContext, groupId: string): Promise<void> {

@@ -8,8 +8,8 @@ import { cancelRequest, createRequest, getOwnRequest } from "./service";
 import { isOpenCondition, roadsideRequests, type RoadsideRequest } from "./tables";
 import { getStaleTime } from "./transitions";
 
-function toDriverView(request: RoadsideRequest): z.input<typeof roadsideRequestSchema> {
-  return { ...request, isCancellable: request.state === "pending", staleAt: getStaleTime(request) };
+function toDriverView(request: RoadsideRequest, now: Date): z.input<typeof roadsideRequestSchema> {
+  return { ...request, isCancellable: request.state === "pending", staleAt: getStaleTime(request), serverTime: now };
 }
 
 const listRoadsideRequests = defineRoute({
@@ -19,7 +19,7 @@ const listRoadsideRequests = defineRoute({
   access: "driver",
   query: createPageQuerySchema(instantInputSchema),
   result: createPageSchema(roadsideRequestSchema),
-  async handle({ db, userId, query }) {
+  async handle({ db, now, userId, query }) {
     const { id, createdAt } = roadsideRequests;
     const requests = await db
       .select()
@@ -27,7 +27,8 @@ const listRoadsideRequests = defineRoute({
       .where(and(eq(roadsideRequests.userId, userId), buildCursorCondition(query.cursor, createdAt, id, "desc")))
       .orderBy(desc(createdAt), desc(id))
       .limit(query.limit + 1);
-    return buildPage(requests.map(toDriverView), query.limit, (request) => request.createdAt);
+    const items = requests.map((request) => toDriverView(request, now));
+    return buildPage(items, query.limit, (request) => request.createdAt);
   },
 });
 
@@ -37,12 +38,12 @@ const getOpenRoadsideRequest = defineRoute({
   path: "/roadside-requests/open",
   access: "driver",
   result: z.object({ request: z.union([roadsideRequestSchema, z.null()]) }),
-  async handle({ db, userId }) {
+  async handle({ db, now, userId }) {
     const [request] = await db
       .select()
       .from(roadsideRequests)
       .where(and(eq(roadsideRequests.userId, userId), isOpenCondition));
-    return { request: request ? toDriverView(request) : null };
+    return { request: request ? toDriverView(request, now) : null };
   },
 });
 
@@ -53,7 +54,7 @@ const getRoadsideRequest = defineRoute({
   access: "driver",
   params: idParamsSchema,
   result: roadsideRequestSchema,
-  handle: async ({ db, userId, params }) => toDriverView(await getOwnRequest(db, userId, params.id)),
+  handle: async ({ db, now, userId, params }) => toDriverView(await getOwnRequest(db, userId, params.id), now),
 });
 
 const createRoadsideRequest = defineRoute({
@@ -64,7 +65,7 @@ const createRoadsideRequest = defineRoute({
   body: roadsideRequestInputSchema,
   result: roadsideRequestSchema,
   status: 201,
-  handle: async (context) => toDriverView(await createRequest(context, context.body)),
+  handle: async (context) => toDriverView(await createRequest(context, context.body), context.now),
 });
 
 const cancelRoadsideRequest = defineRoute({
@@ -74,7 +75,7 @@ const cancelRoadsideRequest = defineRoute({
   access: "driver",
   params: idParamsSchema,
   result: roadsideRequestSchema,
-  handle: async (context) => toDriverView(await cancelRequest(context, context.params.id)),
+  handle: async (context) => toDriverView(await cancelRequest(context, context.params.id), context.now),
 });
 
 export const roadsideRoutes = [

@@ -45,6 +45,8 @@ export const roadsideRequestSchema = z
     isCancellable: z.boolean(),
     /** When the request starts to wait for an update. Null once it is finished. */
     staleAt: z.date().nullable(),
+    /** Lets a phone with a wrong clock count down correctly. */
+    serverTime: z.date(),
   })
   .meta({ id: "RoadsideRequest" });
 

@@ -1,11 +1,11 @@
 import { subMinutes } from "date-fns";
-import { and, asc, desc, eq, getTableColumns, ilike, lt, not, or, sql } from "drizzle-orm";
+import { and, asc, desc, eq, getTableColumns, lt, not, or, sql } from "drizzle-orm";
 import { z } from "zod";
-import { buildContainsPattern } from "../../db/database";
 import { createNotFoundError } from "../../http/errors";
 import { buildCursorCondition, buildPage, createPageQuerySchema, createPageSchema } from "../../http/pagination";
 import { defineRoute, type Context } from "../../http/route";
 import { idParamsSchema, instantInputSchema, searchSchema } from "../../http/schemas";
+import { buildSearchCondition } from "../policies/search";
 import { policies } from "../policies/tables";
 import { staffAccounts } from "../staff/tables";
 import { applyStaffCommand } from "./dispatch";
@@ -58,7 +58,7 @@ const listRoadsideQueue = defineRoute({
       .where(
         and(
           QUEUE_CONDITIONS[filter],
-          search ? ilike(searchText, buildContainsPattern(search)) : undefined,
+          buildSearchCondition(searchText, search),
           buildCursorCondition(cursor, createdAt, id, direction),
         ),
       )

@@ -47,9 +47,9 @@ export const roadsideRequests = pgTable(
     cancelReason: text(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
-    /** Holds the plate with and without spaces, and the phone number in E.164 and national form. */
+    /** Holds the phone number in both E.164 and national form. */
     searchText: text().generatedAlwaysAs(
-      sql`driver_name || ' ' || vehicle_plate || ' ' || replace(vehicle_plate, ' ', '') || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0')`,
+      sql`lower(driver_name || ' ' || vehicle_plate || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0'))`,
     ),
   },
   (table) => {
