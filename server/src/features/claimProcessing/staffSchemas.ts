@@ -41,7 +41,7 @@ export const staffClaimSchema = z
     ...claimContentShape,
     ...queueColumnsShape,
     version: z.number(),
-    nextStatuses: z.array(claimStatusSchema),
+    nextStatuses: z.array(claimStatusSchema.exclude(["submitted", "survey_scheduled"])),
     canBookSurvey: z.boolean(),
     isAccountDeleted: z.boolean(),
     claimantEmail: z.string(),
