@@ -93,10 +93,10 @@ function convertFeature(
   return { id, category, name, address: findAddress(tags), phone: findPhone(tags), ...center };
 }
 
-function parseFeatures(text: string): unknown[] {
+function parseFeatures(content: Uint8Array): unknown[] {
   let document: unknown;
   try {
-    document = JSON.parse(text);
+    document = JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(content));
   } catch (error) {
     throw new StartupError(`The file is not JSON in UTF-8: ${(error as Error).message}`);
   }
@@ -109,7 +109,7 @@ function parseFeatures(text: string): unknown[] {
 export function parseOsmExport(content: Uint8Array): OsmExport {
   const placesById = new Map<string, ProviderPlace>();
   const skippedFeatures: OsmExport["skippedFeatures"] = [];
-  for (const [index, input] of parseFeatures(new TextDecoder().decode(content)).entries()) {
+  for (const [index, input] of parseFeatures(content).entries()) {
     const feature = featureSchema.safeParse(input).data;
     const osmId = osmIdSchema.safeParse(feature?.properties["@id"] ?? feature?.id).data;
     const label = osmId ?? `feature ${index + 1}`;

@@ -9,8 +9,8 @@ const numberParameterSchema = z.string().trim().min(1).transform(Number);
 
 export const placeQuerySchema = z
   .object({
-    lat: numberParameterSchema.pipe(latitudeSchema),
-    lng: numberParameterSchema.pipe(longitudeSchema),
+    lat: numberParameterSchema.pipe(latitudeSchema).meta({ type: "number" }),
+    lng: numberParameterSchema.pipe(longitudeSchema).meta({ type: "number" }),
     category: z.enum([...INSURER_CATEGORIES, "hospital", "gas_station", "supermarket", "police", "other"]),
     /** In meters. */
     radius: z.coerce.number().min(1).max(25_000).default(5000),

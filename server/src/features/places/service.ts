@@ -8,6 +8,7 @@ import { seedPlaces } from "./seedPlaces";
 import { places, replacedSeedPlaces } from "./tables";
 
 const MAX_PROVIDER_RESULT_COUNT = 20;
+const INNER_RADIUS_RATIO = 0.3;
 
 type Candidate = Omit<Place, "distanceMeters">;
 
@@ -83,6 +84,11 @@ function rankByDistance(candidates: Candidate[], query: PlaceQuery): Place[] {
     .map((place) => ({ ...place, distanceMeters: Math.round(place.distanceMeters) }));
 }
 
+async function findProviderPlaces(db: Database, query: PlaceQuery, filter: ProviderFilter): Promise<Place[]> {
+  const candidates = await Promise.all([findImportedPlaces(db, query, filter), findSeedPlaces(db, query, filter)]);
+  return rankByDistance(candidates.flat(), query).slice(0, MAX_PROVIDER_RESULT_COUNT);
+}
+
 /** Returns the places within `query.radius`, nearest first. */
 export async function findNearbyPlaces(db: Database, query: PlaceQuery): Promise<Place[]> {
   const { category, keyword = "" } = query;
@@ -94,6 +100,7 @@ export async function findNearbyPlaces(db: Database, query: PlaceQuery): Promise
     category === "other"
       ? { categories: findCategoriesByKeyword(keyword), nameText: keyword }
       : { categories: [category] };
-  const candidates = await Promise.all([findImportedPlaces(db, query, filter), findSeedPlaces(db, query, filter)]);
-  return rankByDistance(candidates.flat(), query).slice(0, MAX_PROVIDER_RESULT_COUNT);
+  // In a dense area the inner circle already holds a full result, and the database sorts far fewer rows.
+  const innerPlaces = await findProviderPlaces(db, { ...query, radius: query.radius * INNER_RADIUS_RATIO }, filter);
+  return innerPlaces.length === MAX_PROVIDER_RESULT_COUNT ? innerPlaces : findProviderPlaces(db, query, filter);
 }

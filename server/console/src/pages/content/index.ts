@@ -1,4 +1,5 @@
 import { BookOpen } from "react-feather";
 import type { Section } from "../section";
+import { ContentPage } from "./ContentPage";
 
-export const contentSection: Section = { path: "/content", label: "Content", icon: BookOpen, Page: () => null };
+export const contentSection: Section = { path: "/content", label: "Content", icon: BookOpen, Page: ContentPage };
