@@ -215,6 +215,7 @@ describe("registry", () => {
 
   it.each([
     ["find-77", { policyNumber: "FIND-7788" }],
+    ["exact-1", { policyNumber: "EXACT-1" }],
     ["SIREGAR", { holderName: "Joko Siregar" }],
     ["dk1184fb", { plate: "DK 1184 FB" }],
   ])("finds a policy by %s", async (search, values) => {

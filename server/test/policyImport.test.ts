@@ -44,6 +44,7 @@ describe("file formats", () => {
     ["upper-case headers", `${HEADER.toUpperCase()}\n${buildRow()}`],
     ["commas", buildFile({ sumInsured: '"150,000,000"' }).replaceAll(";", ",")],
     ["UTF-16 with tabs", Buffer.from(`\uFEFF${buildFile({}).replaceAll(";", "\t")}`, "utf16le")],
+    ["mixed line ends", `Title\r\n${HEADER}\n${buildRow()}\r`],
     ["an unknown column", `No;${HEADER}\n1;${buildRow()}`],
     [
       "Indonesian headers in another order",
@@ -132,6 +133,12 @@ describe("rejected rows", () => {
     const report = await previewFile(Buffer.from(buildFile({ holderName: "André" }), "latin1"));
 
     expect(report.rejected).toMatchObject([{ code: "not_utf8" }]);
+  });
+
+  it("names Excel's exponent notation as the cause", async () => {
+    const report = await previewFile(buildFile({ sumInsured: "1,5E+08" }));
+
+    expect(report.rejected).toMatchObject([{ code: "exponent_notation" }]);
   });
 
   it("imports the other rows", async () => {

@@ -3,7 +3,7 @@ import type { Context } from "../../http/route";
 import { WAKE_CHANNEL } from "../notifications/channel";
 import { updatePolicyReminders } from "../sync/policyReminders";
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 10_000;
 
 export type ChangedPolicy = { id: string; userId: string | null };
 

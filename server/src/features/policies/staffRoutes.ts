@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { getOnlyRow, type Database } from "../../db/database";
 import { createNotFoundError } from "../../http/errors";
@@ -20,6 +20,15 @@ const selectPoliciesWithAccount = (db: Database) =>
     .from(policies)
     .leftJoin(users, eq(users.id, policies.userId));
 
+/** A complete policy number selects that policy alone. Its trigrams are too common for the search index to be fast. */
+async function buildPolicySearchCondition(db: Database, search: string | undefined): Promise<SQL | undefined> {
+  if (!search) return undefined;
+  const hasExactNumber = eq(policies.policyNumber, search.toUpperCase());
+  return (await db.$count(policies, hasExactNumber)) > 0
+    ? hasExactNumber
+    : buildSearchCondition(policies.searchText, search);
+}
+
 const listRegistryPolicies = defineRoute({
   operationId: "listRegistryPolicies",
   method: "get",
@@ -32,7 +41,7 @@ const listRegistryPolicies = defineRoute({
     const rows = await selectPoliciesWithAccount(context.db)
       .where(
         and(
-          buildSearchCondition(policies.searchText, search),
+          await buildPolicySearchCondition(context.db, search),
           buildCursorCondition(cursor, policies.createdAt, policies.id, "desc"),
         ),
       )

@@ -45,6 +45,7 @@ export function ImportDrawer({ onClose }: { onClose(): void }): ReactElement {
           label="CSV file"
           name="file"
           type="file"
+          className="import-file"
           accept=".csv,.txt,text/csv"
           hint={`Up to ${MAX_FILE_MEGABYTES} MB, enough for 200,000 policies. You see a preview before anything is saved.`}
           disabled={importing.isPending}

@@ -26,6 +26,7 @@ const REJECTION_MESSAGES: Record<string, string | undefined> = {
   ...POLICY_ERROR_MESSAGES,
   period_overlap: "This policy has periods that repeat or overlap, in the file or with the registry.",
   extra_cell: "The row has more cells than the header.",
+  exponent_notation: "Excel shortened this number. Format the column as Text and enter it again.",
   not_utf8: "A letter cannot be read. Save the file as CSV UTF-8.",
 };
 

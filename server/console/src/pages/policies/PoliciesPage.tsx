@@ -27,7 +27,7 @@ const COLUMNS: Column<Policy>[] = [
       <StackedCell title={COVERAGE_LABELS[currentPeriod.coverage]} detail={formatMoney(currentPeriod.sumInsured)} />
     ),
   },
-  { header: "App account", isOptional: true, renderCell: ({ account }) => account?.email ?? <small>Not linked</small> },
+  { header: "App account", isOptional: true, renderCell: ({ account }) => account?.name ?? <small>Not linked</small> },
   { header: "Status", renderCell: (policy) => <PolicyStatusBadge status={policy.status} /> },
 ];
 

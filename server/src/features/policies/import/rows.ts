@@ -1,12 +1,15 @@
 import { listFieldErrors } from "../../../http/validation";
-import { newPolicySchema, type NewPolicy } from "../schemas";
+import { newPolicySchema } from "../schemas";
 import { isMonthFirstDate, parseAmount, parseCoverage, parseDate, parseExtensions } from "./cells";
 import { COLUMN_HEADERS, type ColumnName } from "./columns";
 import { createFileError, type CsvRow } from "./csvFile";
+import type { StagedRow } from "./staging";
 
 const MAX_REPORTED_VALUE_LENGTH = 80;
 // What the UTF-8 decoder gives for a letter in another encoding.
 const REPLACEMENT_CHARACTER = "\uFFFD";
+// Excel saves a long number in a narrow column as 1,23E+08, which has lost digits.
+const EXPONENT_NOTATION = /^[\d.,]+E\+\d+$/i;
 
 export interface Rejection {
   rowNumber: number;
@@ -15,7 +18,7 @@ export interface Rejection {
   code: string;
 }
 
-export type ParsedRow = { policy: NewPolicy } | { rejection: Rejection };
+export type ParsedRow = StagedRow | Rejection;
 
 /** One month-first date means that the file's other dates, such as 02/01/2027, would be misread. */
 function assertDayFirstDates({ rowNumber, cells }: CsvRow): void {
@@ -32,7 +35,10 @@ function assertDayFirstDates({ rowNumber, cells }: CsvRow): void {
 export function parseRow(row: CsvRow): ParsedRow {
   const { rowNumber, cells, extraCell } = row;
   const rejectRow = (column: ColumnName, code: string, value = cells[column]): ParsedRow => ({
-    rejection: { rowNumber, column, code, value: value.slice(0, MAX_REPORTED_VALUE_LENGTH) },
+    rowNumber,
+    column,
+    code,
+    value: value.slice(0, MAX_REPORTED_VALUE_LENGTH),
   });
   assertDayFirstDates(row);
 
@@ -48,9 +54,10 @@ export function parseRow(row: CsvRow): ParsedRow {
   if (!result.success) {
     const [{ field, code } = { field: "policyNumber", code: "invalid_value" }] = listFieldErrors(result.error);
     const column = field as ColumnName;
+    if (EXPONENT_NOTATION.test(cells[column])) return rejectRow(column, "exponent_notation");
     return rejectRow(column, cells[column] ? code : "required");
   }
   if (extraCell) return rejectRow("extensions", "extra_cell", extraCell);
   if (cells.holderName.includes(REPLACEMENT_CHARACTER)) return rejectRow("holderName", "not_utf8");
-  return { policy: result.data };
+  return { ...result.data, rowNumber };
 }

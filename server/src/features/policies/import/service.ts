@@ -1,9 +1,10 @@
+import { Readable } from "node:stream";
 import type { Database } from "../../../db/database";
 import type { Context } from "../../../http/route";
 import { publishPolicyChanges } from "../changes";
 import { lockRegistry } from "../registry";
 import { readCsvRows } from "./csvFile";
-import { parseRow, type Rejection } from "./rows";
+import { parseRow, type ParsedRow, type Rejection } from "./rows";
 import {
   compareWithRegistry,
   countComparedRows,
@@ -13,7 +14,6 @@ import {
   stageRows,
   writeComparedRows,
   type ComparedRow,
-  type StagedRow,
 } from "./staging";
 
 const BATCH_SIZE = 2000;
@@ -26,23 +26,31 @@ interface ImportReport {
   rejected: Rejection[];
 }
 
+async function* parseBatches(file: Buffer): AsyncGenerator<ParsedRow[]> {
+  const batch: ParsedRow[] = [];
+  for await (const row of readCsvRows(file)) {
+    batch.push(parseRow(row));
+    if (batch.length === BATCH_SIZE) yield batch.splice(0);
+  }
+  yield batch;
+}
+
 /** Stages the valid rows. Returns the number of invalid rows and the first of them. */
 async function stageFile(db: Database, file: Buffer): Promise<{ invalidCount: number; rejections: Rejection[] }> {
   const rejections: Rejection[] = [];
   let invalidCount = 0;
-  const batch: StagedRow[] = [];
   await createStagingTable(db);
-  for await (const row of readCsvRows(file)) {
-    const parsedRow = parseRow(row);
-    if ("policy" in parsedRow) {
-      batch.push({ ...parsedRow.policy, rowNumber: row.rowNumber });
-      if (batch.length === BATCH_SIZE) await stageRows(db, batch.splice(0));
-    } else {
-      invalidCount += 1;
-      if (rejections.length < MAX_LISTED_ROW_COUNT) rejections.push(parsedRow.rejection);
-    }
+  // The stream reads ahead, so the next batch is parsed while PostgreSQL stores this one.
+  const batches: AsyncIterable<ParsedRow[]> = Readable.from(parseBatches(file), { highWaterMark: 1 });
+  for await (const batch of batches) {
+    const batchRejections = batch.filter((row) => "code" in row);
+    invalidCount += batchRejections.length;
+    rejections.push(...batchRejections.slice(0, MAX_LISTED_ROW_COUNT - rejections.length));
+    await stageRows(
+      db,
+      batch.filter((row) => "policyNumber" in row),
+    );
   }
-  await stageRows(db, batch);
   return { invalidCount, rejections };
 }
 

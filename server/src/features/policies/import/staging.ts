@@ -28,7 +28,7 @@ export async function createStagingTable(db: Database): Promise<void> {
 export async function stageRows(db: Database, rows: StagedRow[]): Promise<void> {
   await db.execute(sql`
     insert into staged_rows
-    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as batch(
+    select * from json_to_recordset(${JSON.stringify(rows)}) as batch(
       "rowNumber" integer, "policyNumber" text, "holderName" text, plate text, "startDate" date, "endDate" date,
       coverage text, "sumInsured" numeric, deductible numeric, extensions text[]
     )`);
@@ -115,22 +115,29 @@ export async function lockChangedPolicies(db: Database): Promise<ChangedPolicy[]
   return rows;
 }
 
+/** Rows are inserted in ID order, so that the indexes on IDs are written sequentially. */
 export async function writeComparedRows(db: Database, now: Date): Promise<void> {
   await db.execute(sql`
-    insert into policies (policy_number, holder_name, plate, created_at)
-    select policy_number, holder_name, plate, ${now} from compared_rows where outcome = 'added' and is_latest`);
+    insert into policies (id, policy_number, holder_name, plate, created_at)
+    select gen_random_uuid() as id, policy_number, holder_name, plate, ${now}
+    from compared_rows where outcome = 'added' and is_latest
+    order by id`);
   await db.execute(sql`
     update policies set holder_name = compared.holder_name, plate = compared.plate
     from compared_rows compared
     where policies.id = compared.policy_id and outcome = 'changed' and changed_columns && '{holderName, plate}'`);
-  // A foreign key check that was planned for a small table would scan all policies once per period.
-  await db.execute(sql`analyze policies (id, policy_number)`);
+  // With the statistics of a small table, each period's foreign key check and each search would scan all policies.
+  await db.execute(sql`analyze policies`);
   await db.execute(sql`
     insert into policy_periods (policy_id, start_date, end_date, coverage, sum_insured, deductible, extensions)
     select policies.id, start_date, end_date, coverage, sum_insured, deductible, extensions
     from compared_rows join policies using (policy_number)
-    where outcome in ('added', 'changed')
-    on conflict (policy_id, start_date) do update set
-      end_date = excluded.end_date, coverage = excluded.coverage, sum_insured = excluded.sum_insured,
-      deductible = excluded.deductible, extensions = excluded.extensions`);
+    where outcome in ('added', 'changed') and period_id is null
+    order by policies.id`);
+  await db.execute(sql`
+    update policy_periods set
+      end_date = compared.end_date, coverage = compared.coverage, sum_insured = compared.sum_insured,
+      deductible = compared.deductible, extensions = compared.extensions
+    from compared_rows compared
+    where policy_periods.id = compared.period_id and outcome = 'changed'`);
 }
