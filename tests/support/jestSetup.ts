@@ -1,1 +1,31 @@
-export {};
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
+
+// The Jest setups of these libraries replace their native modules.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureWindow = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measureWindow,
+    measureFirstChildLayout: measureWindow,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+  };
+});
+
+// Hermes lacks these.
+for (const name of ["PluralRules", "RelativeTimeFormat", "ListFormat"]) Reflect.deleteProperty(Intl, name);
+Reflect.deleteProperty(globalThis, "crypto");
+
+configure({ asyncUtilTimeout: 20_000 });

@@ -1,0 +1,93 @@
+import { useEffect, useId, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { fixedColors, floatingShadow, radii, sizes, spacing } from "@/constants/theme";
+import { useServices } from "@/hooks/useServices";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Inline } from "./Stack";
+import { Touchable } from "./Touchable";
+
+const DURATION_MS = 4500;
+const DURATION_WITH_ACTIONS_MS = 9000;
+const HEADER_CLEARANCE = 52;
+
+/** Toasts appear under the header, where neither the keyboard nor a pinned button is. */
+export function ToastHost(): ReactElement | null {
+  const { toastStore } = useServices();
+  const hostId = useId();
+  const toast = useStore(toastStore, (state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    toastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () => toastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }, [toastStore, hostId]);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => toastStore.setState({ toast: null }),
+      toast.actions ? DURATION_WITH_ACTIONS_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toastStore, toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      role="alert"
+      style={[styles.toast, { top: insets.top + HEADER_CLEARANCE, pointerEvents: toast.actions ? "auto" : "none" }]}
+    >
+      <Inline style={styles.message}>
+        <Icon
+          name={toast.isError ? "alert-circle" : "info"}
+          size={18}
+          color={toast.isError ? fixedColors.summaryHighlight : fixedColors.summaryLabel}
+        />
+        <AppText variant="small" color={fixedColors.white} style={styles.text}>
+          {toast.message}
+        </AppText>
+      </Inline>
+      {toast.actions?.map(({ label, onPress }) => (
+        <Touchable
+          key={label}
+          label={label}
+          style={styles.action}
+          onPress={() => {
+            toastStore.setState({ toast: null });
+            onPress();
+          }}
+        >
+          <AppText variant="smallStrong" color={fixedColors.summaryLabel}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: fixedColors.summaryLabel,
+    backgroundColor: fixedColors.summaryGradient[0],
+    ...floatingShadow,
+  },
+  message: { flexGrow: 1, flexBasis: 180, paddingVertical: spacing.md },
+  text: { flex: 1 },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+});

@@ -1,0 +1,3 @@
+import type { expenseTransfer as en } from "../en/expenseTransfer";
+
+export const expenseTransfer: typeof en = {};

@@ -1,0 +1,3 @@
+import type { expenses as en } from "../en/expenses";
+
+export const expenses: typeof en = {};

@@ -1,0 +1,17 @@
+export { auth } from "./auth";
+export { claimReport } from "./claimReport";
+export { claims } from "./claims";
+export { common } from "./common";
+export { expenseTransfer } from "./expenseTransfer";
+export { expenses } from "./expenses";
+export { friends } from "./friends";
+export { home } from "./home";
+export { inbox } from "./inbox";
+export { nearby } from "./nearby";
+export { news } from "./news";
+export { policies } from "./policies";
+export { quotes } from "./quotes";
+export { reminders } from "./reminders";
+export { roadside } from "./roadside";
+export { settings } from "./settings";
+export { vehicles } from "./vehicles";

@@ -1,0 +1,3 @@
+import type { nearby as en } from "../en/nearby";
+
+export const nearby: typeof en = {};

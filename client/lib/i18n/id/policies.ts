@@ -1,0 +1,3 @@
+import type { policies as en } from "../en/policies";
+
+export const policies: typeof en = {};

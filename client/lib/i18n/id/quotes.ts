@@ -1,0 +1,3 @@
+import type { quotes as en } from "../en/quotes";
+
+export const quotes: typeof en = {};

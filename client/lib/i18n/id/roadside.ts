@@ -1,0 +1,3 @@
+import type { roadside as en } from "../en/roadside";
+
+export const roadside: typeof en = {};

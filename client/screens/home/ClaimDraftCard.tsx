@@ -1,0 +1,3 @@
+export function ClaimDraftCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenClaimCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenRoadsideCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpcomingReminders(): null {
+  return null;
+}

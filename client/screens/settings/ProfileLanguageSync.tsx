@@ -1,0 +1,3 @@
+export function ProfileLanguageSync(): null {
+  return null;
+}
