@@ -1,5 +1,14 @@
 import { describe, expect, it } from "vitest";
-import { createDriver, createPolicyholder, createRoadsideRequest, createVehicle } from "./fixtures";
+import {
+  createExpense,
+  createReminder,
+  listExpenses,
+  listReminders,
+  createDriver,
+  createPolicyholder,
+  createRoadsideRequest,
+  createVehicle,
+} from "./fixtures";
 import { startTestServer } from "./support/testServer";
 
 const server = await startTestServer();
@@ -128,6 +137,19 @@ describe("deleting a vehicle", () => {
     await server.requestAs(driver).delete(`/vehicles/${vehicles[0].id}`);
 
     expect(await listActiveIds(driver)).toEqual([vehicles[1].id]);
+  });
+
+  it("deletes the expenses and reminders of that vehicle only", async () => {
+    const { driver, vehicles } = await createDriverWithVehicles(2);
+    for (const { id: vehicleId } of vehicles) {
+      await createExpense(server, { userId: driver.id, vehicleId });
+      await createReminder(server, { userId: driver.id, vehicleId });
+    }
+
+    await server.requestAs(driver).delete(`/vehicles/${vehicles[0].id}`);
+
+    expect(await listExpenses(server, driver.id)).toMatchObject([{ vehicleId: vehicles[1].id }]);
+    expect(await listReminders(server, driver.id)).toMatchObject([{ vehicleId: vehicles[1].id }]);
   });
 
   it("refuses while the vehicle has an open roadside request", async () => {

@@ -5,6 +5,7 @@ import { ApiError, createFieldError, createNotFoundError } from "../../http/erro
 import type { Context } from "../../http/route";
 import { lockUser } from "../account/lock";
 import { assertVehicleHasNoOpenRequest } from "../roadside/lifecycle";
+import { deleteVehicleRecords } from "../sync/vehicleDeletion";
 import type { VehicleInput } from "./schemas";
 import { vehicles } from "./tables";
 
@@ -109,6 +110,7 @@ export function removeVehicle(context: DriverContext, id: string): Promise<void>
   return context.db.transaction(async (db) => {
     await lockUser(db, userId);
     const { isActive } = await getOwnVehicle(db, userId, id);
+    await deleteVehicleRecords({ ...context, db }, { userId, vehicleId: id });
     await assertVehicleHasNoOpenRequest(db, id);
     await db.delete(vehicles).where(eq(vehicles.id, id));
     const [oldestVehicle] = isActive ? await listVehicles(db, userId) : [];
