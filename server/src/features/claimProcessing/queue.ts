@@ -35,12 +35,12 @@ function buildFilterCondition(db: Database, { search, status, nextActor, hasUnre
   return condition ?? ne(claims.status, "closed");
 }
 
-/** Without a filter, the open claims. The longest wait comes first, except that closed claims are newest first. */
+/** Without a filter, the open claims. The longest wait comes first; a search or closed claims, the latest change. */
 export async function listQueue(
   db: Database,
   query: QueueQuery,
 ): Promise<{ items: z.infer<typeof queueItemSchema>[]; nextCursor: string | null }> {
-  const direction = query.status === "closed" ? "desc" : "asc";
+  const direction = query.search || query.status === "closed" ? "desc" : "asc";
   const sameDayClaims = db
     .select({ id: otherClaims.id })
     .from(otherClaims)
