@@ -132,6 +132,6 @@ describe("the sync engine", () => {
     await phone.syncRecords();
     await phone.restartApp();
 
-    expect(deleteReceipt.mock.calls).toEqual([["receipt.jpg"]]);
+    expect(deleteReceipt.mock.calls).toEqual([[receiptPhotoId, "receipt.jpg"]]);
   });
 });

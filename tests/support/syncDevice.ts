@@ -2,20 +2,9 @@ import createClient from "openapi-fetch";
 import type { paths } from "../../client/lib/api/schema";
 import { SyncEngine } from "../../client/lib/sync/syncEngine";
 import type { ReceiptFiles } from "../../client/lib/sync/types";
+import { createMemoryStorage } from "./memoryStorage";
 
 export type NetworkFault = "offline" | "lostResponse" | "repeatedRequest";
-
-export function createMemoryStorage() {
-  const values = new Map<string, string>();
-  return {
-    values,
-    getItem: async (key: string) => values.get(key) ?? null,
-    setItem: async (key: string, value: string) => void values.set(key, value),
-    getAllKeys: async () => [...values.keys()],
-    multiGet: async (keys: string[]) => keys.map((key) => [key, values.get(key) ?? null] as const),
-    multiSet: async (pairs: [string, string][]) => pairs.forEach(([key, value]) => values.set(key, value)),
-  };
-}
 
 /** A phone reduced to its sync engine, with its own storage, clock and network. */
 export class SyncDevice {
@@ -42,7 +31,6 @@ export class SyncDevice {
   }
 
   async restartApp() {
-    this.engine.close();
     this.engine = this.createEngine();
     await this.engine.load();
   }
@@ -55,7 +43,6 @@ export class SyncDevice {
   private createEngine() {
     return new SyncEngine({
       storage: this.storage,
-      keyPrefix: "sync/",
       api: createClient<paths>({ ...this.connection, fetch: (request) => this.sendRequest(request) }),
       getTime: () => Date.now() + this.clockErrorMs,
       receiptFiles: this.receiptFiles,

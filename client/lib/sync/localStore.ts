@@ -2,6 +2,8 @@ import { EXPENSE_DEFAULTS } from "../domain/expense";
 import { RecordTable, type EntryUpdate, type TableView } from "./recordTable";
 import { RECORD_KINDS, type RecordByKind, type RecordKind, type SyncStorage } from "./types";
 
+const METADATA_KEY = "sync/metadata";
+
 export interface SyncMetadata {
   /** Null until the first page was pulled. */
   cursor: number | null;
@@ -15,20 +17,16 @@ export interface SyncMetadata {
 export class LocalStore {
   metadata: SyncMetadata = { cursor: null, clockOffsetMs: 0, receiptFileNames: {} };
   isLoaded = false;
-  isClosed = false;
   private readonly tables: { [Kind in RecordKind]: RecordTable<RecordByKind[Kind]> };
-  private readonly metadataKey: string;
   private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly storage: SyncStorage,
-    keyPrefix: string,
     private readonly onChange: () => void,
   ) {
-    this.metadataKey = `${keyPrefix}metadata`;
     this.tables = {
-      expense: new RecordTable(storage, `${keyPrefix}expense/`, EXPENSE_DEFAULTS),
-      reminder: new RecordTable(storage, `${keyPrefix}reminder/`, {}),
+      expense: new RecordTable(storage, "sync/expense/", EXPENSE_DEFAULTS),
+      reminder: new RecordTable(storage, "sync/reminder/", {}),
     };
   }
 
@@ -48,20 +46,15 @@ export class LocalStore {
   updateMetadata(getChanges: (metadata: SyncMetadata) => Partial<SyncMetadata>): Promise<void> {
     return this.enqueueTask(async () => {
       const metadata = { ...this.metadata, ...getChanges(this.metadata) };
-      await this.storage.setItem(this.metadataKey, JSON.stringify(metadata));
+      await this.storage.setItem(METADATA_KEY, JSON.stringify(metadata));
       this.metadata = metadata;
     });
-  }
-
-  assertOpen(): void {
-    if (this.isClosed) throw new Error(`Local store is closed: key=${this.metadataKey}`);
   }
 
   /** No task runs before a successful read, or it would overwrite the records that could not be read. */
   private enqueueTask(runTask: () => Promise<void>): Promise<void> {
     const task = this.lastTask.then(async () => {
       if (!this.isLoaded) await this.readStorage();
-      this.assertOpen();
       await runTask();
       this.onChange();
     });
@@ -72,7 +65,7 @@ export class LocalStore {
   private async readStorage(): Promise<void> {
     const storageKeys = await this.storage.getAllKeys();
     for (const kind of RECORD_KINDS) await this.tables[kind].load(storageKeys);
-    const metadataText = await this.storage.getItem(this.metadataKey);
+    const metadataText = await this.storage.getItem(METADATA_KEY);
     if (metadataText) this.metadata = JSON.parse(metadataText);
     this.isLoaded = true;
   }

@@ -21,7 +21,6 @@ function listUpdates<Item extends { id: string }>(
 export async function pullChanges(store: LocalStore, api: SyncApi, getTime: () => number): Promise<void> {
   let hasMore = true;
   while (hasMore) {
-    store.assertOpen();
     const query = { cursor: store.metadata.cursor ?? 0, limit: PULL_PAGE_SIZE };
     const { data: page, response } = await api.GET("/sync", { params: { query } });
     if (!page) throw new Error(`Pull failed: status=${response.status}`);

@@ -34,7 +34,6 @@ async function pushBatch<Kind extends RecordKind>(options: PushOptions, kind: Ki
   });
   if (changes.length === 0) return;
 
-  store.assertOpen();
   const { data, response } = await api.POST("/sync", { body: { changes } });
   if (!data) throw new Error(`Push failed: status=${response.status}`);
   await store.updateEntries(

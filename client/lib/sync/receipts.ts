@@ -9,7 +9,6 @@ export async function uploadReceipts(store: LocalStore, receiptFiles?: ReceiptFi
     const photoId = entry.pending?.record?.receiptPhotoId;
     if (!photoId || getSyncState(entry) !== "pending") continue;
     const fileName = store.metadata.receiptFileNames[photoId];
-    store.assertOpen();
     try {
       if (fileName && photoId !== entry.synced?.record?.receiptPhotoId) {
         await receiptFiles?.uploadReceipt(photoId, fileName);
@@ -28,7 +27,7 @@ export async function deleteUnusedReceipts(store: LocalStore, receiptFiles?: Rec
   const usedPhotoIds = new Set(unsyncedEntries.map(({ pending }) => pending?.record?.receiptPhotoId));
   for (const [photoId, fileName] of Object.entries(store.metadata.receiptFileNames)) {
     if (usedPhotoIds.has(photoId)) continue;
-    await receiptFiles?.deleteReceipt(fileName);
+    receiptFiles?.deleteReceipt(photoId, fileName);
     await store.updateMetadata(({ receiptFileNames: { [photoId]: _deleted, ...receiptFileNames } }) => ({
       receiptFileNames,
     }));

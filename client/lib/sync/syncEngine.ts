@@ -18,9 +18,8 @@ import {
 const WRITE_BATCH_SIZE = 1000;
 
 export interface SyncEngineOptions {
+  /** Must belong to one user. */
   storage: SyncStorage;
-  /** Starts every storage key. It must differ between users. */
-  keyPrefix: string;
   api: SyncApi;
   /** The phone's clock, in milliseconds since the epoch. It may be wrong. */
   getTime(): number;
@@ -51,7 +50,7 @@ export class SyncEngine {
   private queuedSync: Promise<boolean> | null = null;
 
   constructor(private readonly options: SyncEngineOptions) {
-    this.store = new LocalStore(options.storage, options.keyPrefix, () => this.publishSnapshot());
+    this.store = new LocalStore(options.storage, () => this.publishSnapshot());
     this.snapshot = this.buildSnapshot();
   }
 
@@ -66,11 +65,6 @@ export class SyncEngine {
   async load(): Promise<void> {
     await this.store.load();
     await deleteUnusedReceipts(this.store, this.options.receiptFiles);
-  }
-
-  /** Ends all writes and requests, so that none runs with the next user's token. */
-  close(): void {
-    this.store.isClosed = true;
   }
 
   /** Resolves once the records are in storage. Saving a deleted record restores it. */

@@ -50,5 +50,5 @@ export interface SyncStorage {
 export interface ReceiptFiles {
   /** Rejects only if another attempt could succeed. The server refuses an expense whose receipt it does not have. */
   uploadReceipt(photoId: string, fileName: string): Promise<void>;
-  deleteReceipt(fileName: string): Promise<void>;
+  deleteReceipt(photoId: string, fileName: string): void;
 }
