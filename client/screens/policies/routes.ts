@@ -1,6 +1,7 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { PolicyDetailScreen } from "./PolicyDetailScreen";
+import { PolicyLinkScreen } from "./PolicyLinkScreen";
+import { PolicyListScreen } from "./PolicyListScreen";
 
 export type PoliciesRouteParams = {
   PolicyList: undefined;
@@ -9,7 +10,7 @@ export type PoliciesRouteParams = {
 };
 
 export const policiesRoutes: RouteTable<PoliciesRouteParams> = {
-  PolicyList: { component: Pending },
-  PolicyLink: { component: Pending },
-  PolicyDetail: { component: Pending },
+  PolicyList: { component: PolicyListScreen },
+  PolicyLink: { component: PolicyLinkScreen },
+  PolicyDetail: { component: PolicyDetailScreen },
 };

@@ -1,6 +1,7 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { QuoteDetailScreen } from "./QuoteDetailScreen";
+import { QuoteListScreen } from "./QuoteListScreen";
+import { QuoteRequestScreen } from "./QuoteRequestScreen";
 
 export type QuotesRouteParams = {
   QuoteList: undefined;
@@ -9,7 +10,7 @@ export type QuotesRouteParams = {
 };
 
 export const quotesRoutes: RouteTable<QuotesRouteParams> = {
-  QuoteList: { component: Pending },
-  QuoteRequest: { component: Pending },
-  QuoteDetail: { component: Pending },
+  QuoteList: { component: QuoteListScreen },
+  QuoteRequest: { component: QuoteRequestScreen },
+  QuoteDetail: { component: QuoteDetailScreen },
 };

@@ -1,1 +1,60 @@
-export const policies = {};
+export const policies = {
+  statuses: { active: "Active", expiring: "Ends soon", upcoming: "Not started", expired: "Expired" },
+  coverages: {
+    comprehensive: {
+      name: "Comprehensive",
+      description: "Pays for repairs, from a dent to a serious crash, and for a stolen car.",
+    },
+    total_loss_only: {
+      name: "Total loss only",
+      description: "Pays only if the car is stolen, or repairs cost at least 75% of its value.",
+    },
+  },
+  extensions: {
+    flood: "Flood",
+    earthquake: "Earthquake",
+    riot: "Riot",
+    terrorism: "Terrorism",
+    third_party: "Third-party liability",
+    personal_accident: "Personal accident",
+  },
+  card: { from: "From", until: "Until", period: "{{from}} – {{until}}" },
+  list: {
+    title: "Policies",
+    emptyTitle: "No policy linked yet",
+    emptyMessage: "Link your policy to report claims and carry its card, even with no signal.",
+    getQuote: "Get a quote",
+  },
+  detail: {
+    title: "Policy card",
+    offline: "You're offline. This card is saved on your phone.",
+    expiring: "Your cover ends on {{date}}.",
+    expired: "Your cover ended on {{date}}.",
+    hotline: "Assistance line",
+    coverage: "Coverage",
+    sumInsured: "Sum insured, the most that we pay",
+    deductible: "Own risk, which you pay on each claim",
+    extensions: "Extensions",
+    noExtensions: "No extensions",
+    noExtensionsHint: "Flood, earthquake and riot damage aren't covered.",
+    otherPeriods: "Other periods",
+    reportClaim: "Report a claim",
+    unlinkedTitle: "This policy is no longer linked",
+    unlinkedMessage: "Your claims are still in My claims. If the policy is yours, link it again.",
+  },
+  link: {
+    title: "Link a policy",
+    headline: "Your policy, on your phone",
+    introduction: "Report claims, open your policy card with no signal, and get a reminder before it ends.",
+    offline: "You need a connection to link a policy.",
+    policyNumber: "Policy number",
+    policyNumberHint: "It's at the top of your policy document.",
+    plate: "Plate",
+    oneAccount: "A policy can be linked to one account at a time.",
+    submit: "Link policy",
+    success: "Policy linked. We added a renewal reminder.",
+  },
+  errors: {
+    policy_link_failed: "We couldn't link this policy. Check the number and the plate. If both are right, call us.",
+  },
+};

@@ -1,3 +1,69 @@
 import type { quotes as en } from "../en/quotes";
 
-export const quotes: typeof en = {};
+export const quotes: typeof en = {
+  perYear: "{{amount}} per tahun",
+  stages: {
+    sent: { label: "Terkirim", message: "Permintaan Anda sudah kami terima. Kami kabari begitu penawaran siap." },
+    in_review: { label: "Sedang ditinjau", message: "Anda cukup menunggu. Kami sedang menyiapkan penawaran." },
+    offered: { label: "Penawaran siap", message: "Tertarik? Minta kami menghubungi Anda, tanpa kewajiban apa pun." },
+    contact_requested: {
+      label: "Akan kami hubungi",
+      message: "Anda cukup menunggu. Kami akan menelepon ke {{phone}}.",
+    },
+    declined: { label: "Tidak diambil", message: "Anda tidak mengambil penawaran ini, jadi sudah kami tutup." },
+    closed: { label: "Ditutup", message: "Penawaran ini sudah kami tutup. Anda bisa meminta yang baru kapan saja." },
+  },
+  fields: {
+    vehicle: "Kendaraan",
+    sumInsured: "Harga pertanggungan",
+    coverage: "Jenis jaminan",
+    city: "Kota",
+    phone: "Nomor telepon",
+  },
+  estimate: {
+    label: "Perkiraan per tahun",
+    range: "{{min}} – {{max}}",
+    needsAmount: "Isi harga pertanggungan",
+    loading: "Menghitung…",
+    unavailable: "Belum tersedia saat ini",
+    note: "Perkiraan memakai tarif OJK untuk wilayah pelat Anda, tanpa perluasan jaminan. Ini bukan penawaran.",
+  },
+  list: {
+    title: "Penawaran saya",
+    emptyTitle: "Belum ada penawaran",
+    emptyMessage: "Lihat perkiraan premi seketika, lalu dapatkan penawaran untuk mobil Anda.",
+  },
+  request: {
+    title: "Minta penawaran",
+    noVehicleTitle: "Tambahkan mobil Anda dulu",
+    noVehicleMessage: "Premi bergantung pada mobil Anda dan wilayah pelatnya.",
+    sumInsuredHint: "Kira-kira harga pasar mobil Anda saat ini.",
+    sumInsuredError: "Isi jumlah antara {{min}} dan {{max}}.",
+    cityHint: "Tempat mobil biasa disimpan.",
+    offline: "Perlu koneksi untuk mengirim permintaan.",
+    outcomeUnknown: "Permintaan belum pasti sampai. Kirim lagi; tidak akan tercatat ganda.",
+    submit: "Kirim permintaan",
+    resend: "Kirim lagi",
+  },
+  detail: {
+    title: "Penawaran",
+    requestedOn: "Diminta {{date}}",
+    yearlyPremium: "Premi untuk satu tahun",
+    notifications: "Aktifkan notifikasi agar tahu saat penawaran siap.",
+    note: "Catatan dari tim kami",
+    request: "Permintaan Anda",
+    insuredFor: "Pertanggungan {{amount}}",
+    lastOffer: "Penawaran terakhir kami",
+    estimate: "Perkiraan per tahun menurut tarif OJK",
+    requestAgain: "Minta penawaran baru",
+  },
+  offer: {
+    contactMe: "Hubungi saya",
+    noThanks: "Tidak, terima kasih",
+    declineTitle: "Tolak penawaran ini?",
+    declineMessage: "Penawaran akan ditutup. Anda bisa meminta yang baru kapan saja.",
+    decline: "Tolak penawaran",
+    keep: "Simpan penawaran",
+  },
+  errors: { quote_not_offered: "Penawaran ini sudah tidak berlaku." },
+};
