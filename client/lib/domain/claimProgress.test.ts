@@ -1,13 +1,11 @@
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 import { buildClaimTimeline, getFilledSegmentCount, selectHomeClaim } from "./claimProgress";
 
-type ClaimStatus = components["schemas"]["ClaimStatus"];
+type ClaimStatus = Schemas["ClaimStatus"];
 
 function describeTimeline(statuses: ClaimStatus[]) {
   const events = statuses.map((status, id) => ({ id, status, kind: "status_changed" as const, at: "", note: null }));
-  return buildClaimTimeline(events, statuses[statuses.length - 1]).map(
-    (step) => `${step.state} ${step.state === "upcoming" ? step.status : step.event.status}`,
-  );
+  return buildClaimTimeline(events, statuses[statuses.length - 1]).map(({ state, name }) => `${state} ${name}`);
 }
 
 describe("getFilledSegmentCount", () => {

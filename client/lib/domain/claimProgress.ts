@@ -1,8 +1,8 @@
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 
-type ClaimStatus = components["schemas"]["ClaimStatus"];
-type ClaimEvent = components["schemas"]["ClaimEvent"];
-type ClaimSummary = components["schemas"]["ClaimSummary"];
+type ClaimStatus = Schemas["ClaimStatus"];
+type ClaimEvent = Schemas["ClaimEvent"];
+type ClaimSummary = Schemas["ClaimSummary"];
 
 /** Report, survey, decision, repair and collection. */
 export const CLAIM_SEGMENT_COUNT = 5;
@@ -31,10 +31,15 @@ export function getFilledSegmentCount(status: ClaimStatus): number | null {
   return FILLED_SEGMENT_COUNTS[status] ?? null;
 }
 
-export type ClaimTimelineStep =
-  { state: "done" | "current" | "rejected"; event: ClaimEvent } | { state: "upcoming"; status: ClaimStatus };
+export interface ClaimTimelineStep {
+  /** The status that the step reaches, or the kind of an event that changes something else. */
+  name: ClaimStatus | Exclude<ClaimEvent["kind"], "status_changed">;
+  state: "done" | "current" | "rejected" | "upcoming";
+  /** Absent in an upcoming step. */
+  event?: ClaimEvent;
+}
 
-function getEventState(event: ClaimEvent, isLatest: boolean): "done" | "current" | "rejected" {
+function getEventState(event: ClaimEvent, isLatest: boolean): ClaimTimelineStep["state"] {
   if (event.status === "rejected") return "rejected";
   return isLatest && event.status !== "closed" ? "current" : "done";
 }
@@ -44,8 +49,12 @@ export function buildClaimTimeline(events: ClaimEvent[], status: ClaimStatus): C
   const statusIndex = REPAIR_PATH.indexOf(status);
   const upcomingStatuses = statusIndex === -1 ? [] : REPAIR_PATH.slice(statusIndex + 1);
   return [
-    ...events.map((event) => ({ state: getEventState(event, event === events.at(-1)), event })),
-    ...upcomingStatuses.map((upcomingStatus) => ({ state: "upcoming" as const, status: upcomingStatus })),
+    ...events.map((event) => ({
+      name: event.kind === "status_changed" ? event.status : event.kind,
+      state: getEventState(event, event === events.at(-1)),
+      event,
+    })),
+    ...upcomingStatuses.map((name) => ({ name, state: "upcoming" as const })),
   ];
 }
 

@@ -1,13 +1,16 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { ClaimDetailScreen } from "./ClaimDetailScreen";
+import { ClaimListScreen } from "./ClaimListScreen";
+import { ClaimMessagesScreen } from "./ClaimMessagesScreen";
 
 export type ClaimsRouteParams = {
   ClaimList: undefined;
   ClaimDetail: { claimId: string };
+  ClaimMessages: { claimId: string };
 };
 
 export const claimsRoutes: RouteTable<ClaimsRouteParams> = {
-  ClaimList: { component: Pending },
-  ClaimDetail: { component: Pending },
+  ClaimList: { component: ClaimListScreen },
+  ClaimDetail: { component: ClaimDetailScreen },
+  ClaimMessages: { component: ClaimMessagesScreen },
 };
