@@ -42,7 +42,13 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.neutral,
         tabBarLabelPosition: "below-icon",
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16, marginHorizontal: -spacing.xs },
+        tabBarLabelStyle: {
+          fontFamily: fonts.medium,
+          fontSize: 12,
+          lineHeight: 16,
+          marginHorizontal: -spacing.xs,
+          maxWidth: "120%",
+        },
         tabBarBackground: isBlurred
           ? () => <BlurView intensity={90} tint={scheme} style={StyleSheet.absoluteFill} />
           : undefined,

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import type { Server } from "node:http";
+import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { createApp, type AppOptions } from "./app";
 import { connectDatabase } from "./db/database";
@@ -34,13 +34,15 @@ export async function startServer({ allowedOrigins, ...services }: ServerOptions
   await migrateDatabase(pool);
   const dependencies: Dependencies = { ...services, pool, db };
 
-  const httpServer = createApp(dependencies, { allowedOrigins }).listen(config.PORT);
-  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(httpServer, "listening").catch((error: Error) => {
-    throw new StartupError(`Cannot listen on PORT=${config.PORT}: ${error.message}.`);
-  });
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies, { allowedOrigins }),
+  );
   const notificationHub = await startNotificationHub(httpServer, dependencies);
   const jobRunner = await startJobRunner(dependencies);
+  await once(httpServer.listen(config.PORT), "listening").catch((error: Error) => {
+    throw new StartupError(`Cannot listen on PORT=${config.PORT}: ${error.message}.`);
+  });
   const { port } = httpServer.address() as AddressInfo;
   logger.info({ port }, "Server started");
 

@@ -51,7 +51,7 @@ export async function startNotificationHub(
   dependencies: Dependencies,
 ): Promise<{ stop(): Promise<void> }> {
   const { db, clock } = dependencies;
-  const socketServer = new WebSocketServer({ server: httpServer, path: SOCKET_PATH, maxPayload: 1024 });
+  const socketServer = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: 1024 });
   const subscribersByUserId = new Map<string, Set<Subscriber>>();
   const findUserId = (tokenHash: string) => findTokenUserId({ db, now: clock.getTime() }, tokenHash);
 
@@ -106,6 +106,10 @@ export async function startNotificationHub(
       clearTimeout(timer);
       addSubscriber(socket, data).catch(() => socket.close(CLOSE_CODES.serverError));
     });
+  });
+
+  httpServer.on("upgrade", (request, stream, head) => {
+    socketServer.handleUpgrade(request, stream, head, (socket) => socketServer.emit("connection", socket));
   });
 
   const heartbeatTimer = startHeartbeat(socketServer);
