@@ -1,6 +1,6 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { InboxMessageScreen } from "./InboxMessageScreen";
+import { InboxScreen } from "./InboxScreen";
 
 export type InboxRouteParams = {
   Inbox: undefined;
@@ -8,6 +8,6 @@ export type InboxRouteParams = {
 };
 
 export const inboxRoutes: RouteTable<InboxRouteParams> = {
-  Inbox: { component: Pending },
-  InboxMessage: { component: Pending },
+  Inbox: { component: InboxScreen },
+  InboxMessage: { component: InboxMessageScreen },
 };

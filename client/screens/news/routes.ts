@@ -1,11 +1,13 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { ArticleScreen } from "./ArticleScreen";
+import { NewsScreen } from "./NewsScreen";
 
 export type NewsRouteParams = {
   News: undefined;
+  Article: { articleId: string };
 };
 
 export const newsRoutes: RouteTable<NewsRouteParams> = {
-  News: { component: Pending },
+  News: { component: NewsScreen },
+  Article: { component: ArticleScreen },
 };

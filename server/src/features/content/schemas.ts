@@ -10,6 +10,7 @@ const publishedSchema = z.object({
   body: z.string(),
   imageId: z.string().nullable(),
   publishedAt: z.date(),
+  expiresAt: z.date().nullable(),
 });
 
 const eventFields = { eventDate: z.string().nullable(), city: z.string().nullable(), venue: z.string().nullable() };
@@ -24,7 +25,6 @@ export const contentItemSchema = publishedSchema
     kind: z.enum(CONTENT_KINDS),
     status: z.enum(CONTENT_STATUSES),
     publishedAt: z.date().nullable(),
-    expiresAt: z.date().nullable(),
     version: z.number(),
   })
   .meta({ id: "ContentItem" });

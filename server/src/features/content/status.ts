@@ -27,5 +27,6 @@ export const publishedColumns = {
   title: contentItems.title,
   body: contentItems.body,
   imageId: contentItems.imageId,
+  expiresAt: contentItems.expiresAt,
   publishedAt: sql`${contentItems.publishedAt}`.mapWith(contentItems.publishedAt),
 };
