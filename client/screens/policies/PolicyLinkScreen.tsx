@@ -3,6 +3,7 @@ import { useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { CallAction } from "@/components/CallButton";
 import { ChoiceChips } from "@/components/Choices";
 import { DiscardGuard, useLeaveForm } from "@/components/DiscardGuard";
 import { Screen } from "@/components/Screen";
@@ -11,12 +12,14 @@ import { FormTextField } from "@/components/TextField";
 import { useLinkPolicy } from "@/hooks/queries/policies";
 import { useActiveVehicle, useVehicles } from "@/hooks/queries/vehicles";
 import { useErrorText, useFieldErrorHandler } from "@/hooks/useErrorText";
+import { useAdapters } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { hasErrorCode } from "@/lib/api/errors";
 import { playSuccessHaptic } from "@/lib/haptics";
 
 export function PolicyLinkScreen(): ReactElement {
   const { t } = useTranslation(["policies", "common"]);
+  const { assistancePhone } = useAdapters().settings;
   const showToast = useToast();
   const leaveForm = useLeaveForm();
   const getErrorText = useErrorText();
@@ -86,7 +89,15 @@ export function PolicyLinkScreen(): ReactElement {
           onChange={(value) => form.setValue("plate", value, { shouldValidate: true })}
         />
       )}
-      <Banner icon="lock" message={t("link.oneAccount")} />
+      <CallAction phone={assistancePhone}>
+        {(startCall) => (
+          <Banner
+            icon="lock"
+            message={t("link.oneAccount")}
+            action={linking.isError ? { label: t("link.callUs"), onPress: startCall } : undefined}
+          />
+        )}
+      </CallAction>
       <DiscardGuard isDirty={isDirty} />
     </Screen>
   );

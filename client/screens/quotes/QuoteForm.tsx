@@ -34,7 +34,7 @@ interface QuoteFormProps {
 
 export function QuoteForm({ header, defaultVehicle, onSent }: QuoteFormProps): ReactElement {
   const { t } = useTranslation(["quotes", "common"]);
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatNumber } = useFormat();
   const isOnline = useIsOnline();
   const { data: profile } = useProfile();
   const { data: vehicles } = useVehicles();
@@ -113,6 +113,7 @@ export function QuoteForm({ header, defaultVehicle, onSent }: QuoteFormProps): R
         prefix="Rp"
         inputMode="numeric"
         maxLength={22}
+        onEndEditing={() => sumInsured !== null && form.setValue("sumInsured", formatNumber(sumInsured))}
         editable={isEditable}
       />
       <Field label={t("fields.coverage")} hint={t("estimate.note")}>

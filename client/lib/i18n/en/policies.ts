@@ -51,6 +51,7 @@ export const policies = {
     policyNumberHint: "It's at the top of your policy document.",
     plate: "Plate",
     oneAccount: "A policy can be linked to one account at a time.",
+    callUs: "Call us",
     submit: "Link policy",
     success: "Policy linked. We added a renewal reminder.",
   },

@@ -4,8 +4,8 @@ export const policies: typeof en = {
   statuses: { active: "Aktif", expiring: "Segera berakhir", upcoming: "Belum mulai", expired: "Berakhir" },
   coverages: {
     comprehensive: {
-      name: "Komprehensif (all risk)",
-      description: "Menanggung perbaikan, dari penyok sampai tabrakan berat, serta mobil yang dicuri.",
+      name: "Komprehensif",
+      description: "All risk: menanggung perbaikan, dari penyok sampai tabrakan berat, serta mobil yang dicuri.",
     },
     total_loss_only: {
       name: "Kerugian total (TLO)",
@@ -51,13 +51,14 @@ export const policies: typeof en = {
     offline: "Perlu koneksi untuk menghubungkan polis.",
     policyNumber: "Nomor polis",
     policyNumberHint: "Tertera di bagian atas ikhtisar polis Anda.",
-    plate: "Nomor polisi",
+    plate: "Pelat nomor",
     oneAccount: "Satu polis hanya bisa terhubung ke satu akun.",
+    callUs: "Hubungi kami",
     submit: "Hubungkan",
     success: "Polis terhubung. Pengingat perpanjangan sudah dibuat.",
   },
   errors: {
     policy_link_failed:
-      "Polis ini tidak bisa dihubungkan. Periksa nomor polis dan nomor polisi. Jika sudah benar, hubungi kami.",
+      "Polis ini tidak bisa dihubungkan. Periksa nomor polis dan pelat nomor. Jika sudah benar, hubungi kami.",
   },
 };
