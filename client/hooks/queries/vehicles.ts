@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useAccount } from "@/hooks/useServices";
 import { readData } from "@/lib/api/client";
+import { hasErrorCode } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 
 export type Vehicle = Schemas["Vehicle"];
@@ -35,4 +36,46 @@ export function useChooseActiveVehicle(): (vehicleId: string) => void {
       if (activeVehicleStore.getState().chosenVehicleId === id) activeVehicleStore.setState({ chosenVehicleId: null });
     },
   }).mutate;
+}
+
+/** Shows `update` at once, and reloads the list behind it. */
+function useVehicleListUpdate(): (update: (vehicles: Vehicle[]) => Vehicle[]) => void {
+  const queryClient = useQueryClient();
+  return (update) => {
+    queryClient.setQueryData<Vehicle[]>(VEHICLES_QUERY_KEY, (vehicles = []) => update(vehicles));
+    void queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+  };
+}
+
+/** Adds a vehicle, or edits the one with `id`. */
+export function useSaveVehicle(id: string | undefined) {
+  const { api } = useAccount();
+  const queryClient = useQueryClient();
+  const updateList = useVehicleListUpdate();
+  return useMutation({
+    mutationFn: (body: Schemas["VehicleInput"]) =>
+      readData(id ? api.PUT("/vehicles/{id}", { params: { path: { id } }, body }) : api.POST("/vehicles", { body })),
+    onSuccess: (saved) =>
+      updateList((vehicles) =>
+        vehicles.some((vehicle) => vehicle.id === saved.id)
+          ? vehicles.map((vehicle) => (vehicle.id === saved.id ? saved : vehicle))
+          : [...vehicles, saved],
+      ),
+    // After a timeout, the server may have saved the vehicle.
+    onError: () => void queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY }),
+  });
+}
+
+export function useDeleteVehicle(id: string) {
+  const { api } = useAccount();
+  const updateList = useVehicleListUpdate();
+  return useMutation({
+    async mutationFn() {
+      await api.DELETE("/vehicles/{id}", { params: { path: { id } } }).catch((error: unknown) => {
+        // An earlier attempt or another phone has already deleted it.
+        if (!hasErrorCode(error, "not_found")) throw error;
+      });
+    },
+    onSuccess: () => updateList((vehicles) => vehicles.filter((vehicle) => vehicle.id !== id)),
+  });
 }

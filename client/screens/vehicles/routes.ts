@@ -1,6 +1,6 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { VehicleFormScreen } from "./VehicleFormScreen";
+import { VehicleListScreen } from "./VehicleListScreen";
 
 export type VehiclesRouteParams = {
   VehicleList: undefined;
@@ -8,6 +8,6 @@ export type VehiclesRouteParams = {
 };
 
 export const vehiclesRoutes: RouteTable<VehiclesRouteParams> = {
-  VehicleList: { component: Pending },
-  VehicleForm: { component: Pending },
+  VehicleList: { component: VehicleListScreen },
+  VehicleForm: { component: VehicleFormScreen },
 };

@@ -1,1 +1,55 @@
-export const auth = {};
+export const auth = {
+  tagline: "Claims, roadside help and your car's costs in one place.",
+  signIn: "Sign in",
+  signInByCode: "Sign in with a code",
+  forgotPassword: "Forgot password?",
+  newHere: "New to Kemudi?",
+  createAccount: "Create account",
+  saveAndSignIn: "Save and sign in",
+  sessionExpired: "Sign in again to continue. Anything unsent is still on this phone.",
+  accountDeleted: "Your account has been deleted.",
+  offline: "You're offline. Signing in needs a connection, but calling still works.",
+  offlineStep: "You're offline. This step needs a connection.",
+  flows: {
+    sign_in: {
+      title: "Sign in with a code",
+      heading: "No password needed",
+      message: "Enter your account's e-mail address and we'll send you a 6-digit code.",
+    },
+    sign_up: {
+      title: "Create account",
+      heading: "Start with your e-mail",
+      message: "We'll send a 6-digit code to check that it's yours. Claim updates will go there too.",
+    },
+    password_reset: {
+      title: "Reset password",
+      heading: "Forgot your password?",
+      message: "We'll e-mail you a 6-digit code to set a new one. Your other phones will be signed out.",
+    },
+  },
+  fields: {
+    email: "E-mail",
+    emailPlaceholder: "name@mail.com",
+    password: "Password",
+    newPassword: "New password",
+    passwordRequired: "Enter your password.",
+    passwordLength: "Use at least {{minLength}} characters.",
+    name: "Full name",
+    phone: "Phone number",
+    phoneHint: "We call this number about claims and roadside help.",
+  },
+  code: {
+    label: "6-digit code",
+    send: "Send code",
+    sentTitle: "Check your e-mail",
+    sentMessage: "We wrote to {{email}}. A code works for 10 minutes. If nothing arrives, look in your spam folder.",
+    incomplete: "Enter all 6 digits from the e-mail.",
+    resend: "Send a new code",
+    resendIn: "Send a new code in {{seconds}} s",
+    resent: "Sent. Only the newest code works.",
+  },
+  errors: {
+    invalid_credentials: "The e-mail or password is wrong. Try again, or sign in with a code.",
+    invalid_code: "This code is wrong or has expired. Check the newest e-mail, or ask for a new code.",
+  },
+};

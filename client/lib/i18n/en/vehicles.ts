@@ -1,1 +1,37 @@
-export const vehicles = {};
+export const vehicles = {
+  title: "Vehicles",
+  active: "Active vehicle",
+  activeNote: "Home and Expenses open on the active vehicle.",
+  others: "Other vehicles",
+  makeActive: "Make active",
+  editVehicle: "Edit {{vehicle}}",
+  kilometers: "{{value}} km",
+  emptyTitle: "No vehicles yet",
+  emptyMessage: "Add your car to track its costs and never miss a renewal.",
+  form: {
+    editTitle: "Edit vehicle",
+    plate: "Number plate",
+    make: "Make",
+    makePlaceholder: "Type or choose a make",
+    model: "Model",
+    modelPlaceholder: "Type or choose a model",
+    year: "Year",
+    yearRange: "Enter a year from {{min}} to {{max}}.",
+    odometer: "Odometer",
+    odometerHint: "Higher readings in your expenses take over from this one.",
+    odometerInvalid: "Enter the reading in kilometers, such as 48,210.",
+    offline: "You're offline. Saving a vehicle needs a connection.",
+    saved: "{{vehicle}} saved",
+  },
+  deletion: {
+    action: "Delete vehicle",
+    title: "Delete {{vehicle}}?",
+    message: "Its expenses, receipts and reminders are deleted with it, for good. Your policies and claims stay.",
+    done: "{{vehicle}} deleted",
+  },
+  errors: {
+    duplicate_plate: "You already have a vehicle with this plate.",
+    vehicle_limit_reached: "You have reached 50 vehicles. Delete one to add another.",
+    vehicle_has_open_request: "This vehicle has an open roadside request. Delete it once that is closed.",
+  },
+};

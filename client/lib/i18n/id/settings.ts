@@ -1,3 +1,85 @@
 import type { settings as en } from "../en/settings";
 
-export const settings: typeof en = {};
+export const settings: typeof en = {
+  title: "Pengaturan",
+  offline: "Anda sedang offline. Perubahan akun perlu koneksi.",
+  sections: { account: "Akun", support: "Bantu kami" },
+  profile: {
+    title: "Profil",
+    detail: "Nama dan nomor HP",
+    emailNote: "Alamat ini dipakai untuk masuk dan tidak bisa diubah.",
+    saved: "Profil disimpan",
+  },
+  password: {
+    title: "Ubah kata sandi",
+    detail: "Keluar dari ponsel lain",
+    current: "Kata sandi saat ini",
+    forgotten: "Lupa? Keluar dulu, lalu pilih “Lupa kata sandi?” untuk membuat yang baru dengan kode.",
+    saved: "Kata sandi diubah. Akun Anda sudah keluar dari ponsel lain.",
+  },
+  notifications: {
+    title: "Notifikasi",
+    blocked: "Notifikasi Kemudi di ponsel ini sedang mati.",
+    isClaimAlertEnabled: { title: "Klaim", detail: "Status dan pesan, juga lewat e-mail" },
+    isRoadsideAlertEnabled: { title: "Bantuan darurat", detail: "Petugas dan waktu tiba" },
+    isQuoteAlertEnabled: { title: "Penawaran", detail: "Saat premi sudah dihitung" },
+    isInboxAlertEnabled: { title: "Kotak masuk", detail: "Informasi dan promo" },
+  },
+  language: { title: "Bahasa", system: "Otomatis", en: "English", id: "Indonesia" },
+  theme: { title: "Tema", system: "Otomatis", light: "Terang", dark: "Gelap" },
+  feedback: {
+    title: "Kirim masukan",
+    detail: "Saran, pujian, atau kendala",
+    note: "Soal klaim? Kirim pesan dari halaman klaim agar langsung dibaca petugas klaim Anda.",
+    subject: "Subjek",
+    subjectPlaceholder: "Tentang apa?",
+    text: "Pesan",
+    textPlaceholder: "Ceritakan kendala atau saran Anda.",
+    send: "Kirim",
+    sentTitle: "Terima kasih",
+    sentMessage: "Masukan Anda sudah kami terima. Jika ada pertanyaan, kami akan menghubungi lewat e-mail.",
+  },
+  signOut: {
+    action: "Keluar",
+    title: "Keluar dari akun?",
+    message: "Pengingat dan notifikasi di ponsel ini berhenti sampai Anda masuk lagi.",
+    unsentTitle: "Ada yang belum terkirim",
+    unsentMessage:
+      "Data ini hanya ada di ponsel ini dan akan dikirim saat Anda masuk lagi. Data hilang jika aplikasi dihapus.",
+    unsyncedRecords_one: "{{count}} catatan biaya atau pengingat",
+    unsyncedRecords_other: "{{count}} catatan biaya atau pengingat",
+    unsentClaims_one: "{{count}} laporan klaim",
+    unsentClaims_other: "{{count}} laporan klaim",
+    anyway: "Tetap keluar",
+  },
+  deletion: {
+    title: "Hapus akun",
+    detail: "Hapus data secara permanen",
+    heading: "Tidak bisa dibatalkan",
+    message: "Asuransi Anda tetap berlaku. Yang berakhir hanya akun Kemudi Anda.",
+    outcomes: {
+      deleted: {
+        title: "Dihapus",
+        detail: "Profil, kendaraan, catatan biaya, struk, pengingat, penawaran, grup, dan data yang belum terkirim.",
+      },
+      kept: {
+        title: "Disimpan pihak asuransi",
+        detail: "Klaim beserta riwayat, foto, nama, dan kontak Anda, sesuai ketentuan hukum.",
+      },
+      policies: { title: "Polis dilepas", detail: "Polis bisa ditautkan ke akun lain." },
+      roadside: {
+        title: "Bantuan darurat",
+        detail: "Permintaan yang menunggu dibatalkan. Jika petugas sudah ditugaskan, hapus akun setelah selesai.",
+      },
+    },
+    confirmTitle: "Pastikan ini Anda",
+    codeMessage: "Masukkan kode yang kami kirim ke e-mail Anda.",
+    passwordMessage: "Masukkan kata sandi untuk menghapus akun.",
+    useCode: "Pakai kode e-mail",
+    confirm: "Hapus akun saya",
+  },
+  errors: {
+    wrong_password: "Kata sandi tidak cocok.",
+    roadside_in_progress: "Petugas sedang membantu Anda. Akun bisa dihapus setelah bantuan selesai.",
+  },
+};

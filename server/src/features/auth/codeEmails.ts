@@ -41,14 +41,14 @@ const TEXTS: Record<Language, CodeEmailTexts> = {
     },
     formatSubject: (code) => `${code} adalah kode Kemudi Anda`,
     formatWarning: (lifetimeMinutes) =>
-      `Kode berlaku ${lifetimeMinutes} menit dan hanya bisa dipakai sekali. Jangan berikan kepada siapa pun, termasuk petugas kami. Jika Anda tidak meminta kode, abaikan email ini.`,
+      `Kode berlaku ${lifetimeMinutes} menit dan hanya bisa dipakai sekali. Jangan berikan kepada siapa pun, termasuk petugas kami. Jika Anda tidak meminta kode, abaikan e-mail ini.`,
     accountExists: {
       subject: "Anda sudah punya akun Kemudi",
-      text: "Ada yang mencoba membuat akun Kemudi dengan alamat ini, padahal alamat ini sudah terdaftar.\n\nJika itu Anda, kembali ke halaman Masuk. Pilih “Lupa kata sandi?” jika perlu kata sandi baru. Jika bukan, abaikan email ini.",
+      text: "Ada yang mencoba membuat akun Kemudi dengan alamat ini, padahal alamat ini sudah terdaftar.\n\nJika itu Anda, kembali ke halaman Masuk. Pilih “Lupa kata sandi?” jika perlu kata sandi baru. Jika bukan, abaikan e-mail ini.",
     },
     accountMissing: {
       subject: "Alamat ini belum terdaftar di Kemudi",
-      text: "Ada yang meminta kode Kemudi untuk alamat ini, padahal alamat ini belum terdaftar.\n\nJika itu Anda, coba alamat Anda yang lain atau pilih “Buat akun” di aplikasi. Jika bukan, abaikan email ini.",
+      text: "Ada yang meminta kode Kemudi untuk alamat ini, padahal alamat ini belum terdaftar.\n\nJika itu Anda, coba alamat Anda yang lain atau pilih “Buat akun” di aplikasi. Jika bukan, abaikan e-mail ini.",
     },
   },
 };
