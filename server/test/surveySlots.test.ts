@@ -23,11 +23,10 @@ beforeEach(async () => {
   await server.db.update(surveySlots).set({ isCancelled: true });
 });
 
-const requestAsStaff = async (method: "get" | "post" | "put" | "delete", path: string, body?: object) =>
-  server
-    .requestAs(await createStaff(server))
-    [method](path)
-    .send(body);
+async function requestAsStaff(method: "get" | "post" | "put" | "delete", path: string, body?: object) {
+  const staffClient = server.requestAs(await createStaff(server));
+  return staffClient[method](path).send(body);
+}
 
 async function getAvailability(query: object = {}) {
   const driver = await createDriver(server);
@@ -65,6 +64,18 @@ describe("the slots offered to a driver", () => {
       locations: [{ name: "Branch Bandung" }, { name: "Branch Kemang" }],
       slots: [{ id: slot.id, freeSeatCount: 2 }],
     });
+  });
+
+  it("starts with the location nearest to a claim's incident", async () => {
+    await createSurveySlot(server);
+    const denpasar = await createInsurerLocation(server, { name: "Branch Denpasar", lat: -8.67, lng: 115.2 });
+    await createSurveySlot(server, { locationId: denpasar.id });
+    const driver = await createDriver(server);
+    const claim = await createClaim(server, { userId: driver.id, lat: -6.2, lng: 106.8 });
+
+    const response = await server.requestAs(driver).get("/survey-slots").query({ claimId: claim.id });
+
+    expect(response.body.locations[0].name).toBe("Branch Kemang");
   });
 
   it("lists the requested location", async () => {

@@ -1,6 +1,9 @@
+import { and, eq } from "drizzle-orm";
 import { z } from "zod";
+import { createNotFoundError } from "../../http/errors";
 import { defineRoute } from "../../http/route";
 import { idSchema } from "../../http/schemas";
+import { claims } from "../claims/tables";
 import { getAvailability } from "./availability";
 import { surveyAvailabilitySchema } from "./schemas";
 
@@ -12,10 +15,21 @@ const getSurveyAvailability = defineRoute({
   query: z.object({
     lat: z.coerce.number().min(-90).max(90).optional(),
     lng: z.coerce.number().min(-180).max(180).optional(),
+    /** Takes `lat` and `lng` from the claim's incident. */
+    claimId: idSchema.optional(),
     locationId: idSchema.optional(),
   }),
   result: surveyAvailabilitySchema,
-  handle: (context) => getAvailability(context, context.query),
+  async handle(context) {
+    const { db, query, userId } = context;
+    if (!query.claimId) return getAvailability(context, query);
+    const [incidentLocation] = await db
+      .select({ lat: claims.lat, lng: claims.lng })
+      .from(claims)
+      .where(and(eq(claims.id, query.claimId), eq(claims.userId, userId)));
+    if (!incidentLocation) throw createNotFoundError("Claim", query.claimId);
+    return getAvailability(context, { ...query, ...incidentLocation });
+  },
 });
 
 export const surveySlotRoutes = [getSurveyAvailability];

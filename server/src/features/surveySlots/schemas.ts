@@ -12,7 +12,7 @@ export const surveyLocationSchema = z
 export const surveyAvailabilitySchema = z
   .object({
     /** Locations with a free seat, nearest first. */
-    locations: z.array(surveyLocationSchema.extend({ lat: z.number(), lng: z.number() })),
+    locations: z.array(surveyLocationSchema),
     /** The location that `slots` belongs to. Null when no seat is free anywhere. */
     locationId: z.string().nullable(),
     slots: z.array(z.object({ id: z.string(), start: z.date(), freeSeatCount: z.number() })),
