@@ -30,7 +30,11 @@ async function launchOffline(policyValues: object = {}) {
 
 /** Cuts the submission's request at `requestIndex`, and every later one, until `restore` is called. */
 function cutConnection(phone: FakePhone, requestIndex: number, moment: string) {
-  const connection = { requestCount: 0, isCut: false, restore: () => void (phone.interceptRequest = (_url, _init, send) => send()) };
+  const connection = {
+    requestCount: 0,
+    isCut: false,
+    restore: () => void (phone.interceptRequest = (_url, _init, send) => send()),
+  };
   phone.interceptRequest = async (url, init, send) => {
     if (!isUpload(url, init) && !isReport(url, init)) return send();
     const index = connection.requestCount++;
@@ -63,30 +67,33 @@ it.each([
   ["after", "the second photo", 1],
   ["before", "the report", 2],
   ["after", "the report", 2],
-])("offline claim: a cut %s the server commits %s ends with one claim, one booking and every photo", async (moment, _request, requestIndex) => {
-  const driver = await server.call("createPolicyholder");
-  const phone = createPhone(server, driver);
-  const slot = await createNearbySlot(server, phone);
-  const connection = cutConnection(phone, requestIndex, moment);
-  await launchApp(phone);
-  await fillReportUntilSurvey();
-  await chooseSlot();
-  await pressControl("Submit claim");
-  await waitFor(() => expect(connection.isCut).toBe(true));
+])(
+  "offline claim: a cut %s the server commits %s ends with one claim, one booking and every photo",
+  async (moment, _request, requestIndex) => {
+    const driver = await server.call("createPolicyholder");
+    const phone = createPhone(server, driver);
+    const slot = await createNearbySlot(server, phone);
+    const connection = cutConnection(phone, requestIndex, moment);
+    await launchApp(phone);
+    await fillReportUntilSurvey();
+    await chooseSlot();
+    await pressControl("Submit claim");
+    await waitFor(() => expect(connection.isCut).toBe(true));
 
-  connection.restore();
-  await launchApp(phone);
-  await waitForEmptyOutbox(phone);
+    connection.restore();
+    await launchApp(phone);
+    await waitForEmptyOutbox(phone);
 
-  expect(await server.call("listStoredClaims", driver.id)).toMatchObject([{ surveySlotId: slot.id, photoCount: 2 }]);
-  expect(await server.call("getBookedCount", slot.id)).toBe(1);
-});
+    expect(await server.call("listStoredClaims", driver.id)).toMatchObject([{ surveySlotId: slot.id, photoCount: 2 }]);
+    expect(await server.call("getBookedCount", slot.id)).toBe(1);
+  },
+);
 
 it("offline claim: a report survives a 401 and is sent after the next sign-in", async () => {
   const { driver, phone } = await launchOffline();
   await fillReportUntilSurvey();
   await submitWithoutSlot();
-  await server.requestAs(driver, "DELETE", "/session");
+  await server.requestAs(driver, "DELETE", "/auth/session");
   phone.setOnline(true);
   await waitFor(() => expect(phone.secureStorage.entries.has(SESSION_KEY)).toBe(false));
 
@@ -108,6 +115,8 @@ it("offline claim: a date outside the saved period only warns, and the server's 
 
   phone.setOnline(true);
 
-  expect(await screen.findByText("We couldn't accept this report. Policy not active on incident date.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("We couldn't accept this report. Policy not active on incident date."),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText("Step 2 of 5")).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tansta
 import { useAccount } from "@/hooks/useServices";
 import type { Coordinates } from "@/lib/adapters/types";
 import { readData } from "@/lib/api/client";
+import { CLAIMS_QUERY_KEY } from "./claims";
 
 const SURVEY_SLOTS_QUERY_KEY = ["surveySlots"];
 
@@ -28,7 +29,7 @@ export function useBookSurvey(claimId: string) {
       readData(api.PUT("/claims/{id}/survey", { params: { path: { id: claimId } }, body: { surveySlotId } })),
     // After a timeout the booking may exist, and after a refusal the free slots have changed.
     onSettled() {
-      void queryClient.invalidateQueries({ queryKey: ["claims"] });
+      void queryClient.invalidateQueries({ queryKey: CLAIMS_QUERY_KEY });
       void queryClient.invalidateQueries({ queryKey: SURVEY_SLOTS_QUERY_KEY });
     },
   });

@@ -2,8 +2,14 @@ import { NavigationContainerRefContext } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { use, useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { CLAIMS_QUERY_KEY } from "@/hooks/queries/claims";
 import { usePolicies } from "@/hooks/queries/policies";
-import { ClaimReportingContext, useClaimDraftStore, useClaimReporting, type ClaimReporting } from "@/hooks/useClaimDrafts";
+import {
+  ClaimReportingContext,
+  useClaimDraftStore,
+  useClaimReporting,
+  type ClaimReporting,
+} from "@/hooks/useClaimDrafts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useOnForeground } from "@/hooks/useOnForeground";
 import { useAccount } from "@/hooks/useServices";
@@ -41,7 +47,7 @@ function OutboxRunner(): null {
 
   const onSent = useEffectEvent(({ receipt: { id, claimNumber, survey } }: SentClaim) => {
     playSuccessHaptic();
-    void queryClient.invalidateQueries({ queryKey: ["claims"] });
+    void queryClient.invalidateQueries({ queryKey: CLAIMS_QUERY_KEY });
     announceOutcome(id, t(survey ? "outbox.sentToast" : "outbox.sentUnbookedToast", { claimNumber }), false);
   });
   const onRefused = useEffectEvent((draftId: string) => {
