@@ -1,5 +1,5 @@
 import { buildExpense } from "../../../tests/support/records";
-import { calculateCostPerKm, EMPTY_MONTH, getMainCurrency, shiftMonth, summarizeExpenses } from "./expenseSummary";
+import { calculateCostPerKm, EMPTY_MONTH, getMainCurrency, listChartMonths, summarizeExpenses } from "./expenseSummary";
 import type { Expense } from "./expense";
 
 function summarizeJanuary(...expenses: Partial<Expense>[]) {
@@ -62,8 +62,19 @@ describe("getMainCurrency", () => {
   });
 });
 
-describe("shiftMonth", () => {
-  it("crosses a year boundary", () => {
-    expect(shiftMonth("2027-01", -5)).toBe("2026-08");
+describe("listChartMonths", () => {
+  it("ends on the current month while the selection is among the last six", () => {
+    expect(listChartMonths("2026-08", "2027-01")).toEqual([
+      "2026-08",
+      "2026-09",
+      "2026-10",
+      "2026-11",
+      "2026-12",
+      "2027-01",
+    ]);
+  });
+
+  it("shows the previous six months for an earlier selection", () => {
+    expect(listChartMonths("2026-07", "2027-01").at(0)).toBe("2026-02");
   });
 });

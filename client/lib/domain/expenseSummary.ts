@@ -2,6 +2,8 @@ import { DEFAULT_CURRENCY, type Expense, type ExpenseCategory } from "./expense"
 import { sortExpenses } from "./expenseOrder";
 import { calculateAverageKmPerLiter, evaluateFills, type FillResult } from "./fuelEconomy";
 
+const CHART_MONTH_COUNT = 6;
+
 export interface CurrencyTotal {
   amount: number;
   amountByCategory: Partial<Record<ExpenseCategory, number>>;
@@ -33,6 +35,13 @@ export function shiftMonth(month: string, monthCount: number): string {
   const date = new Date(`${month}-01T00:00:00Z`);
   date.setUTCMonth(date.getUTCMonth() + monthCount);
   return getMonth(date.toISOString());
+}
+
+/** Counts back from the current month in whole pages, so that selecting a visible month does not move the chart. */
+export function listChartMonths(selectedMonth: string, currentMonth: string): string[] {
+  let firstMonth = shiftMonth(currentMonth, 1 - CHART_MONTH_COUNT);
+  while (firstMonth > selectedMonth) firstMonth = shiftMonth(firstMonth, -CHART_MONTH_COUNT);
+  return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => shiftMonth(firstMonth, index));
 }
 
 function addToTotal({ totalByCurrency }: MonthSummary, { currency, category, amount }: Expense): void {

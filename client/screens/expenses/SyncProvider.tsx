@@ -6,6 +6,7 @@ import { SyncEngineContext } from "@/hooks/useSyncedRecords";
 import { isRetryableError } from "@/lib/api/errors";
 import type { Account } from "@/lib/session/account";
 import { SyncEngine } from "@/lib/sync/syncEngine";
+import { SelectedMonthProvider } from "./SelectedMonth";
 
 const RETRY_DELAY_MS = 20_000;
 /** The server changes records when a vehicle is deleted, or a policy is linked, renewed or unlinked. */
@@ -55,5 +56,9 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
     return () => clearTimeout(timer);
   }, [engine, error]);
 
-  return <SyncEngineContext value={engine}>{children}</SyncEngineContext>;
+  return (
+    <SyncEngineContext value={engine}>
+      <SelectedMonthProvider>{children}</SelectedMonthProvider>
+    </SyncEngineContext>
+  );
 }

@@ -1,6 +1,6 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { ExpenseFormScreen } from "./ExpenseFormScreen";
+import { RefusedRecordsScreen } from "./RefusedRecordsScreen";
 
 export type ExpensesRouteParams = {
   ExpenseForm: { expenseId: string } | undefined;
@@ -8,6 +8,6 @@ export type ExpensesRouteParams = {
 };
 
 export const expensesRoutes: RouteTable<ExpensesRouteParams> = {
-  ExpenseForm: { component: Pending },
-  RefusedRecords: { component: Pending },
+  ExpenseForm: { component: ExpenseFormScreen },
+  RefusedRecords: { component: RefusedRecordsScreen },
 };
