@@ -39,7 +39,11 @@ export function createAppConfig(environment: NodeJS.ProcessEnv): ExpoConfig {
     userInterfaceStyle: "automatic",
     icon: "./assets/icon.png",
     locales: { id: "./assets/locales/id.json" },
-    ios: { bundleIdentifier: "id.kemudi.app", config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: "id.kemudi.app",
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    },
     android: {
       package: "id.kemudi.app",
       allowBackup: false,

@@ -45,6 +45,8 @@ describe("native configuration", () => {
 
     assert.deepEqual(purposeKeys.sort(), [
       "NSCameraUsageDescription",
+      // For the development launcher. Its build phase removes this key from a release.
+      "NSLocalNetworkUsageDescription",
       "NSLocationWhenInUseUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
