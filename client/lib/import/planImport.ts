@@ -8,8 +8,8 @@ export interface VehicleExpense extends ExpenseValues {
 }
 
 export interface ImportTarget {
-  /** Rows of a vehicle name that has no entry are left out. */
-  vehicleIdByName: ReadonlyMap<string, string>;
+  /** Rows of a vehicle name that has no ID are left out. */
+  vehicleIdByName: ReadonlyMap<string, string | null>;
   /** For rows that name no currency. */
   currency: string;
   existingExpenses: readonly VehicleExpense[];

@@ -1,6 +1,6 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { ExpenseExportScreen } from "./ExpenseExportScreen";
+import { ExpenseImportScreen } from "./ExpenseImportScreen";
 
 export type ExpenseTransferRouteParams = {
   ExpenseImport: undefined;
@@ -8,6 +8,6 @@ export type ExpenseTransferRouteParams = {
 };
 
 export const expenseTransferRoutes: RouteTable<ExpenseTransferRouteParams> = {
-  ExpenseImport: { component: Pending },
-  ExpenseExport: { component: Pending },
+  ExpenseImport: { component: ExpenseImportScreen },
+  ExpenseExport: { component: ExpenseExportScreen },
 };

@@ -1,13 +1,14 @@
+import type { ReminderSuggestion } from "@/lib/domain/reminderSuggestions";
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { ReminderDetailScreen } from "./ReminderDetailScreen";
+import { ReminderFormScreen } from "./ReminderFormScreen";
 
 export type RemindersRouteParams = {
-  ReminderForm: { reminderId: string } | undefined;
-  ReminderDetail: { reminderId: string };
+  ReminderForm: { reminderId?: string; suggestion?: ReminderSuggestion } | undefined;
+  ReminderDetail: { reminderId: string; isDatePickerOpen?: boolean };
 };
 
 export const remindersRoutes: RouteTable<RemindersRouteParams> = {
-  ReminderForm: { component: Pending },
-  ReminderDetail: { component: Pending },
+  ReminderForm: { component: ReminderFormScreen },
+  ReminderDetail: { component: ReminderDetailScreen },
 };

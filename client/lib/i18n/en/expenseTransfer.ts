@@ -62,6 +62,7 @@ export const expenseTransfer = {
     destination: "Save to",
     vehicleFor: "Vehicle for {{name}}",
     vehicle: "Vehicle",
+    chooseVehicle: "Choose a vehicle to import these rows.",
     leaveOut: "Don't import",
     currency: "Currency of the amounts",
     currencyHint: "Amounts are kept as they are, not converted.",
@@ -88,7 +89,7 @@ export const expenseTransfer = {
     income: "It's income, not a cost",
     template: "It's a template, not a cost",
   },
-  saving: { title: "Importing…", progress: "{{completed}} of {{total}} saved", hint: "Keep Kemudi open." },
+  saving: { title: "Importing…", progress: "{{completed}} of {{total}} saved. Keep Kemudi open." },
   done: {
     title_one: "{{countText}} expense imported",
     title_other: "{{countText}} expenses imported",
@@ -97,7 +98,6 @@ export const expenseTransfer = {
   },
   undo: {
     history: "Earlier imports",
-    importedAt: "Imported {{date}}",
     action: "Undo import",
     title: "Undo this import?",
     message_one: "The expense that it added is removed from all your phones, even if you edited it.",

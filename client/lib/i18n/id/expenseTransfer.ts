@@ -63,6 +63,7 @@ export const expenseTransfer: typeof en = {
     destination: "Simpan ke",
     vehicleFor: "Kendaraan untuk {{name}}",
     vehicle: "Kendaraan",
+    chooseVehicle: "Pilih kendaraan agar baris ini ikut diimpor.",
     leaveOut: "Jangan impor",
     currency: "Mata uang biaya",
     currencyHint: "Nominal disimpan apa adanya, tidak dikonversi.",
@@ -89,7 +90,7 @@ export const expenseTransfer: typeof en = {
     income: "Ini pemasukan, bukan biaya",
     template: "Ini templat, bukan biaya",
   },
-  saving: { title: "Mengimpor…", progress: "{{completed}} dari {{total}} tersimpan", hint: "Biarkan Kemudi terbuka." },
+  saving: { title: "Mengimpor…", progress: "{{completed}} dari {{total}} tersimpan. Biarkan Kemudi terbuka." },
   done: {
     title_one: "{{countText}} pengeluaran diimpor",
     title_other: "{{countText}} pengeluaran diimpor",
@@ -98,7 +99,6 @@ export const expenseTransfer: typeof en = {
   },
   undo: {
     history: "Impor sebelumnya",
-    importedAt: "Diimpor {{date}}",
     action: "Urungkan impor",
     title: "Urungkan impor ini?",
     message_one: "Pengeluaran dari impor ini dihapus dari semua ponsel Anda, meski sudah diubah.",
