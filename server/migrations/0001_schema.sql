@@ -179,6 +179,7 @@ CREATE TABLE "memberships" (
 	"user_id" uuid NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"share_until" timestamp (3) with time zone,
+	"sharing_token_hash" text,
 	"last_lat" double precision,
 	"last_lng" double precision,
 	"last_at" timestamp (3) with time zone,
@@ -458,6 +459,7 @@ ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "friend_groups" ADD CONSTRAINT "friend_groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_friend_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."friend_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_sharing_token_hash_access_tokens_token_hash_fk" FOREIGN KEY ("sharing_token_hash") REFERENCES "public"."access_tokens"("token_hash") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -508,6 +510,7 @@ CREATE INDEX "feedback_created_at_id_index" ON "feedback" USING btree ("created_
 CREATE INDEX "feedback_search_index" ON "feedback" USING gin (("subject" || ' ' || "text") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "friend_groups_owner_id_index" ON "friend_groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_sharing_token_hash_index" ON "memberships" USING btree ("sharing_token_hash");--> statement-breakpoint
 CREATE INDEX "memberships_share_until_index" ON "memberships" USING btree ("share_until") WHERE "memberships"."share_until" is not null;--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_expires_at_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint

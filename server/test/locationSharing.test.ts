@@ -48,7 +48,7 @@ describe("starting", () => {
 describe("visibility", () => {
   it("shows a non-member no position", async () => {
     const { sharer, groupId } = await createPair();
-    await sharePosition(server, groupId, sharer.id);
+    await sharePosition(server, groupId, sharer);
 
     const response = await server.requestAs(await createDriver(server)).get(`/groups/${groupId}`);
 
@@ -59,7 +59,7 @@ describe("visibility", () => {
     const { sharer, friend, getVisiblePosition } = await createPair();
     const otherGroup = await createFriendGroup(server, [sharer.id, friend.id]);
 
-    await sharePosition(server, otherGroup.id, sharer.id);
+    await sharePosition(server, otherGroup.id, sharer);
 
     expect(await getVisiblePosition()).toBeNull();
   });
@@ -75,7 +75,7 @@ describe("visibility", () => {
 describe("expiry", () => {
   it("hides the position before the job erases it", async () => {
     const { sharer, groupId, getVisiblePosition } = await createPair();
-    await sharePosition(server, groupId, sharer.id);
+    await sharePosition(server, groupId, sharer);
 
     server.clock.advanceTime(HOUR_MS);
 
@@ -84,7 +84,7 @@ describe("expiry", () => {
 
   it("erases the position from the database", async () => {
     const { sharer, groupId } = await createPair();
-    await sharePosition(server, groupId, sharer.id);
+    await sharePosition(server, groupId, sharer);
     server.clock.advanceTime(HOUR_MS);
 
     await eraseExpiredPositionsJob.run(server);
@@ -94,7 +94,7 @@ describe("expiry", () => {
 
   it("leaves a current position", async () => {
     const { sharer, groupId, getVisiblePosition } = await createPair();
-    await sharePosition(server, groupId, sharer.id);
+    await sharePosition(server, groupId, sharer);
 
     await eraseExpiredPositionsJob.run(server);
 
@@ -103,7 +103,7 @@ describe("expiry", () => {
 
   it("refuses a late position", async () => {
     const { sharer, client, groupId } = await createPair();
-    await sharePosition(server, groupId, sharer.id);
+    await sharePosition(server, groupId, sharer);
     server.clock.advanceTime(HOUR_MS);
 
     const response = await client.put(`/groups/${groupId}/position`).send(POSITION);
@@ -115,7 +115,7 @@ describe("expiry", () => {
 describe("stopping", () => {
   it("erases the position, and a late one does not restart sharing", async () => {
     const { sharer, client, groupId } = await createPair();
-    const shareUntil = (await sharePosition(server, groupId, sharer.id)).toISOString();
+    const shareUntil = (await sharePosition(server, groupId, sharer)).toISOString();
 
     await client.delete(`/groups/${groupId}/sharing`).query({ shareUntil }).expect(204);
     await client.put(`/groups/${groupId}/position`).send(POSITION).expect(409);
@@ -123,11 +123,22 @@ describe("stopping", () => {
     expect(await getMembership(server, groupId, sharer.id)).toMatchObject(ERASED_COLUMNS);
   });
 
+  it("follows from signing out", async () => {
+    const { sharer, client, groupId, getVisiblePosition } = await createPair();
+    await sharePosition(server, groupId, sharer);
+
+    await client.delete("/auth/session").expect(204);
+
+    expect(await getVisiblePosition()).toBeNull();
+    await eraseExpiredPositionsJob.run(server);
+    expect(await getMembership(server, groupId, sharer.id)).toMatchObject(ERASED_COLUMNS);
+  });
+
   it("does not end a later session", async () => {
     const { sharer, client, groupId, getVisiblePosition } = await createPair();
-    const shareUntil = (await sharePosition(server, groupId, sharer.id)).toISOString();
+    const shareUntil = (await sharePosition(server, groupId, sharer)).toISOString();
     server.clock.advanceTime(60_000);
-    await sharePosition(server, groupId, sharer.id);
+    await sharePosition(server, groupId, sharer);
 
     await client.delete(`/groups/${groupId}/sharing`).query({ shareUntil }).expect(204);
 

@@ -22,7 +22,7 @@ export function isRequestStale({ staleAt }: TimedRequest, now: Date): boolean {
   return staleAt !== null && Date.parse(staleAt) < now.getTime();
 }
 
-/** The driver must confirm a GPS fix that is too coarse for a unit to find the car. */
+/** The driver must confirm a GPS fix that is too coarse for a unit to find the car. A pin has a null accuracy. */
 export function isFixPoor({ accuracyMeters }: { accuracyMeters: number | null }): boolean {
-  return accuracyMeters === null || accuracyMeters > MAX_TRUSTED_ACCURACY_METERS;
+  return accuracyMeters !== null && accuracyMeters > MAX_TRUSTED_ACCURACY_METERS;
 }

@@ -1,6 +1,7 @@
 import type { RouteTable } from "@/navigation/types";
-
-const Pending = (): null => null;
+import { RoadsideDetailScreen } from "./RoadsideDetailScreen";
+import { RoadsideHistoryScreen } from "./RoadsideHistoryScreen";
+import { RoadsideScreen } from "./RoadsideScreen";
 
 export type RoadsideRouteParams = {
   Roadside: undefined;
@@ -9,7 +10,7 @@ export type RoadsideRouteParams = {
 };
 
 export const roadsideRoutes: RouteTable<RoadsideRouteParams> = {
-  Roadside: { component: Pending },
-  RoadsideDetail: { component: Pending },
-  RoadsideHistory: { component: Pending },
+  Roadside: { component: RoadsideScreen },
+  RoadsideDetail: { component: RoadsideDetailScreen, options: { headerShown: false } },
+  RoadsideHistory: { component: RoadsideHistoryScreen },
 };

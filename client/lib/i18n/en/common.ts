@@ -41,6 +41,7 @@ export const common = {
     copy: "Copy",
     copied: "Number copied",
   },
+  mapPanel: { expand: "Show more details", collapse: "Show more map" },
   vehicles: { choose: "Choose a vehicle", add: "Add vehicle" },
   photos: {
     take: "Take a photo",

@@ -43,6 +43,7 @@ export const common: typeof en = {
     copy: "Salin",
     copied: "Nomor disalin",
   },
+  mapPanel: { expand: "Perbesar rincian", collapse: "Perbesar peta" },
   vehicles: { choose: "Pilih kendaraan", add: "Tambah kendaraan" },
   photos: {
     take: "Ambil foto",

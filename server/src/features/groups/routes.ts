@@ -28,6 +28,7 @@ const listFriendGroups = defineRoute({
         name: friendGroups.name,
         memberCount: count(),
         shareUntil: memberships.shareUntil,
+        sharingTokenHash: memberships.sharingTokenHash,
       })
       .from(memberships)
       .innerJoin(friendGroups, eq(friendGroups.id, memberships.groupId))

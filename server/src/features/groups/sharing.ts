@@ -1,5 +1,5 @@
 import { addHours } from "date-fns";
-import { and, eq, gt, lte } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull, lte, or } from "drizzle-orm";
 import type { Database } from "../../db/database";
 import { ApiError, createNotFoundError } from "../../http/errors";
 import type { Context } from "../../http/route";
@@ -7,14 +7,17 @@ import type { Job } from "../../jobs/job";
 import { buildMembershipCondition, type MembershipKey } from "./membership";
 import { memberships } from "./tables";
 
-type SharingContext = Pick<Context, "db" | "now">;
+type SharingContext = Pick<Context, "db" | "now"> & { tokenHash: string };
 
 const NO_POSITION = { lastLat: null, lastLng: null, lastAt: null };
-const NOT_SHARING = { ...NO_POSITION, shareUntil: null };
+const NOT_SHARING = { ...NO_POSITION, shareUntil: null, sharingTokenHash: null };
 
-/** The erase job runs once a minute, so a read can meet an expired `shareUntil`. */
-export function getActiveShareUntil({ shareUntil }: { shareUntil: Date | null }, now: Date): Date | null {
-  return shareUntil && shareUntil > now ? shareUntil : null;
+/** The erase job runs once a minute, so a read can meet a session that has ended. */
+export function getActiveShareUntil(
+  { shareUntil, sharingTokenHash }: { shareUntil: Date | null; sharingTokenHash: string | null },
+  now: Date,
+): Date | null {
+  return sharingTokenHash && shareUntil && shareUntil > now ? shareUntil : null;
 }
 
 async function assertMembership(db: Database, key: MembershipKey): Promise<void> {
@@ -22,12 +25,16 @@ async function assertMembership(db: Database, key: MembershipKey): Promise<void>
 }
 
 /** Returns the time at which sharing ends. */
-export async function startSharing({ db, now }: SharingContext, key: MembershipKey, hours: number): Promise<Date> {
+export async function startSharing(
+  { db, now, tokenHash }: SharingContext,
+  key: MembershipKey,
+  hours: number,
+): Promise<Date> {
   await assertMembership(db, key);
   const shareUntil = addHours(now, hours);
   await db
     .update(memberships)
-    .set({ ...NO_POSITION, shareUntil })
+    .set({ ...NO_POSITION, shareUntil, sharingTokenHash: tokenHash })
     .where(buildMembershipCondition(key));
   return shareUntil;
 }
@@ -42,14 +49,16 @@ export async function stopSharing(db: Database, key: MembershipKey, shareUntil: 
 }
 
 export async function savePosition(
-  { db, now }: SharingContext,
+  { db, now, tokenHash }: SharingContext,
   key: MembershipKey,
   { lat, lng }: { lat: number; lng: number },
 ): Promise<void> {
   const [membership] = await db
     .update(memberships)
     .set({ lastLat: lat, lastLng: lng, lastAt: now })
-    .where(and(buildMembershipCondition(key), gt(memberships.shareUntil, now)))
+    .where(
+      and(buildMembershipCondition(key), gt(memberships.shareUntil, now), eq(memberships.sharingTokenHash, tokenHash)),
+    )
     .returning({ userId: memberships.userId });
   if (membership) return;
   await assertMembership(db, key);
@@ -60,6 +69,11 @@ export const eraseExpiredPositionsJob: Job<void> = {
   name: "erase_expired_positions",
   schedule: "* * * * *",
   async run({ db, clock }) {
-    await db.update(memberships).set(NOT_SHARING).where(lte(memberships.shareUntil, clock.getTime()));
+    const { shareUntil, sharingTokenHash } = memberships;
+    const hasEnded = or(lte(shareUntil, clock.getTime()), isNull(sharingTokenHash));
+    await db
+      .update(memberships)
+      .set(NOT_SHARING)
+      .where(and(isNotNull(shareUntil), hasEnded));
   },
 };

@@ -9,7 +9,7 @@ const startLocationSharing = defineRoute({
   path: "/groups/:id/sharing",
   access: "driver",
   params: idParamsSchema,
-  body: z.object({ hours: z.literal([1, 4, 12]) }),
+  body: z.object({ hours: z.union([z.literal(1), z.literal(4), z.literal(12)]) }),
   result: z.object({ shareUntil: z.date() }),
   async handle(context) {
     const { userId, params, body } = context;

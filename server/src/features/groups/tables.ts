@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { check, doublePrecision, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../db/columns";
 import { users } from "../account/tables";
+import { accessTokens } from "../auth/tables";
 
 export const friendGroups = pgTable(
   "friend_groups",
@@ -33,6 +34,8 @@ export const memberships = pgTable(
     joinedAt: instant().notNull(),
     /** The member shares their position while this is in the future. */
     shareUntil: instant(),
+    /** The sign-in that shares. Revoking its token ends the sharing. */
+    sharingTokenHash: text().references(() => accessTokens.tokenHash, { onDelete: "set null" }),
     lastLat: doublePrecision(),
     lastLng: doublePrecision(),
     lastAt: instant(),
@@ -40,6 +43,7 @@ export const memberships = pgTable(
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
     index().on(table.userId),
+    index().on(table.sharingTokenHash),
     index()
       .on(table.shareUntil)
       .where(sql`${table.shareUntil} is not null`),
