@@ -30,7 +30,9 @@ it("acceptance check 6: a claim with 2 photos and a slot 3 days ahead is booked 
 
   expect(await screen.findByText(CLAIM_NUMBER_PATTERN)).toBeOnTheScreen();
   expect(screen.getByText("Priority")).toBeOnTheScreen();
-  expect(await server.call("listStoredClaims", driver.id)).toMatchObject([{ status: "survey_scheduled", photoCount: 2 }]);
+  expect(await server.call("listStoredClaims", driver.id)).toMatchObject([
+    { status: "survey_scheduled", photoCount: 2 },
+  ]);
   expect(await server.call("getBookedCount", slot.id)).toBe(1);
 });
 
@@ -69,7 +71,8 @@ it("dials each emergency number with one tap", async () => {
   await pressControl("Claim");
   await pressControl("It just happened");
 
-  for (const service of ["Emergency", "Police", "Ambulance", "Toll roads"]) await pressControl(new RegExp(`^Call ${service}`));
+  for (const service of ["Emergency", "Police", "Ambulance", "Toll roads"])
+    await pressControl(new RegExp(`^Call ${service}`));
 
   expect(phone.openedUrls).toEqual(["tel:112", "tel:110", "tel:119", "tel:14080"]);
 });
@@ -80,7 +83,8 @@ it("explains the policy's limits before Submit, without blocking it", async () =
   await fillReportUntilSurvey("Flood");
   await pressControl("Book later");
 
-  for (const note of ["Own risk Rp500,000", "No flood extension", "Total loss only"]) expect(screen.getByText(note)).toBeOnTheScreen();
+  for (const note of ["Own risk Rp500,000", "No flood extension", "Total loss only"])
+    expect(screen.getByText(note)).toBeOnTheScreen();
   expect(screen.getByLabelText("Submit claim")).toBeEnabled();
 });
 
@@ -110,6 +114,33 @@ it("asks the driver to book when the chosen slot fills before Submit", async () 
 
   expect(await screen.findByText(/^Survey booked for/)).toBeOnTheScreen();
   expect(await server.call("getBookedCount", otherSlot.id)).toBe(1);
+});
+
+it("returns to the review after a change made from it", async () => {
+  await launchAsPolicyholder();
+  await fillReportUntilSurvey();
+  await pressControl("Book later");
+
+  await pressControl(/^Collision/);
+  await describeIncident("Flood");
+
+  expect(screen.getByLabelText("Step 5 of 5")).toBeOnTheScreen();
+});
+
+it("moves a booked survey to another time", async () => {
+  const driver = await server.call("createPolicyholder");
+  const oldSlot = await server.call("createSurveySlot", { daysAhead: 4, capacity: 1 });
+  const newSlot = await server.call("createSurveySlot", { daysAhead: 6, locationId: oldSlot.locationId });
+  await server.call("createClaim", { userId: driver.id, surveySlotId: oldSlot.id });
+  await launchApp(createPhone(server, driver));
+  await pressControl(/10:00 WIB/);
+
+  await pressControl(/^Change the time/);
+  await pressControl(/^10:00 WIB/);
+  await pressControl(/^Book .*10:00 WIB/);
+
+  await screen.findByText(/^Survey booked for/);
+  expect(await server.call("listStoredClaims", driver.id)).toMatchObject([{ surveySlotId: newSlot.id }]);
 });
 
 describe("a draft", () => {

@@ -20,17 +20,24 @@ function getRowKind({ state, refusalCode }: ClaimDraft): keyof typeof APPEARANCE
 }
 
 export function UnsentClaimRow({ draft, onPress }: { draft: ClaimDraft; onPress(): void }): ReactElement {
-  const { t } = useTranslation("claimReport");
+  const { t } = useTranslation(["claimReport", "claims"]);
   const { formatDate } = useFormat();
   const notice = useClaimNotice(draft);
   const kind = getRowKind(draft);
   const title = t(`card.${kind}`);
-  const detail = [draft.type && t(`types.${draft.type}`), draft.incidentDate && formatDate(draft.incidentDate, "short")]
+  const detail = [
+    draft.type && t(`claims:types.${draft.type}`),
+    draft.incidentDate && formatDate(draft.incidentDate, "short"),
+  ]
     .filter(Boolean)
     .join(" · ");
 
   return (
-    <Row {...APPEARANCES[kind]} {...{ title, detail, onPress }} label={[title, detail, notice?.label].filter(Boolean).join(", ")}>
+    <Row
+      {...APPEARANCES[kind]}
+      {...{ title, detail, onPress }}
+      label={[title, detail, notice?.label].filter(Boolean).join(", ")}
+    >
       {notice && (
         <Inline style={{ marginTop: spacing.xs }}>
           <Badge icon="clock" label={notice.label} tone={notice.daysLeft > 1 ? "warning" : "danger"} />

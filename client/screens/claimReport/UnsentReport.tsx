@@ -34,7 +34,8 @@ export function UnsentReport({ draft }: { draft: ClaimDraft }): ReactElement {
   function reopenDraft(): void {
     const { drafts, updateDraft } = store.getState();
     // The outbox can post the report between the last render and this tap.
-    if (drafts.some(({ id, state }) => id === draft.id && state === "queued")) void updateDraft(draft.id, { state: "editing" });
+    if (drafts.some(({ id, state }) => id === draft.id && state === "queued"))
+      void updateDraft(draft.id, { state: "editing" });
   }
 
   return (
@@ -43,7 +44,11 @@ export function UnsentReport({ draft }: { draft: ClaimDraft }): ReactElement {
       footer={
         <>
           {isOnline && sendErrorCode && <Button label={t("outbox.retry")} icon="refresh-cw" onPress={outbox.flush} />}
-          <Button label={t("outbox.backToHome")} variant="surface" onPress={() => navigation.dispatch(StackActions.popToTop())} />
+          <Button
+            label={t("outbox.backToHome")}
+            variant="surface"
+            onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }))}
+          />
         </>
       }
     >
@@ -53,21 +58,32 @@ export function UnsentReport({ draft }: { draft: ClaimDraft }): ReactElement {
           {t("outbox.notSent")}
         </SummaryTitle>
         <SummaryBody>{t(isSending ? "outbox.sendingMessage" : "outbox.waitingMessage")}</SummaryBody>
-        <ProgressSegments isOnSummary label={photoProgress} segmentCount={photoCount + 1} progress={uploadedCount + uploadFraction} />
+        <ProgressSegments
+          isOnSummary
+          label={photoProgress}
+          segmentCount={photoCount + 1}
+          progress={uploadedCount + uploadFraction}
+        />
       </SummaryCard>
       {hasSaveFailed && <Banner tone="danger" icon="hard-drive" message={t("wizard.saveFailed")} />}
       {isOnline && sendErrorCode && <Banner tone="warning" icon="cloud-off" message={getErrorText(sendErrorCode)} />}
       <RowGroup>
-        <Row icon="image" tone={uploadedCount === photoCount ? "success" : "primary"} title={photoProgress} detail={t("outbox.photoDetail")} />
-        {notice && (
+        <Row
+          icon="image"
+          tone={uploadedCount === photoCount ? "success" : "primary"}
+          title={photoProgress}
+          detail={t("outbox.photoDetail")}
+        />
+        {notice && <Row icon="clock" tone="warning" title={notice.label} detail={t("notice.lateAccepted")} />}
+        {draft.state === "queued" && (
           <Row
-            icon="clock"
-            tone="warning"
-            title={notice.label}
-            detail={t("notice.lateAccepted")}
+            icon="edit-3"
+            tone="neutral"
+            title={t("outbox.edit")}
+            detail={t("outbox.editDetail")}
+            onPress={reopenDraft}
           />
         )}
-        {draft.state === "queued" && <Row icon="edit-3" tone="neutral" title={t("outbox.edit")} detail={t("outbox.editDetail")} onPress={reopenDraft} />}
       </RowGroup>
       {!isSending && <NotificationPermissionBanner message={t("outbox.notifications")} />}
     </Screen>

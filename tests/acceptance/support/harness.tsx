@@ -1,6 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
-import { DatePickerModal } from "react-native-paper-dates";
 import { App } from "@/App";
 import { PUSH_CURSOR_KEY } from "@/lib/adapters/socketPushGateway";
 import type { Adapters } from "@/lib/adapters/types";
@@ -113,6 +112,6 @@ export async function fillField(label: string | RegExp, text: string) {
 
 /** Chooses a `YYYY-MM-DD` date in the open calendar. */
 export async function confirmDate(date: string) {
-  const picker = await waitFor(() => screen.UNSAFE_getByType(DatePickerModal));
+  const picker = await waitFor(() => screen.UNSAFE_getByProps({ mode: "single", visible: true }));
   await act(async () => picker.props.onConfirm({ date: new Date(`${date}T23:59:59.999`) }));
 }

@@ -31,8 +31,10 @@ test("Reporting a claim", async ({ app, page }) => {
   await app.fill("Their plate", "B 4821 TQA");
   await app.fill("Landmark", "Jl. Kemang Raya, by the bridge");
   await app.press("Continue");
-  await scrollTo(page, "Their name");
+  await scrollTo(page, "Landmark");
   await app.capture("claim-step2-error");
+  await scrollTo(page, "Their name");
+  await app.capture("claim-step2-details");
   await app.fill("Description", "A motorcycle hit the rear bumper while I waited at the red light.");
   await app.press("Continue");
   await choosePhoto(page, "Take photo: Whole car", drawWholeCar("silver", false));
@@ -85,6 +87,30 @@ test("Reporting without coverage, slots or a policy", async ({ app, page, server
   await app.press("Book survey");
   await app.press(/^10:00 WIB/);
   await app.capture("claim-survey-booking");
+});
+
+test("Rescheduling, and an expired policy", async ({ app, page, server }) => {
+  const driver = await server.call("createPolicyholder", { endDate: "2025-12-31" });
+  const slot = await server.call("createSurveySlot", { daysAhead: 4 });
+  await server.call("createClaim", { userId: driver.id, policyId: driver.policy.id, surveySlotId: slot.id });
+  await app.open(driver);
+  await app.press(/10:00 WIB/);
+  await app.press(/^Change the time/);
+  await page.getByText("Day and time").waitFor();
+  await app.capture("claim-survey-reschedule");
+  await app.press(/^Choose a location/);
+  await app.capture("claim-survey-locations");
+
+  await app.open(driver);
+  await page.getByText("Toyota Avanza").waitFor();
+  await app.press("Claim");
+  await app.press("It just happened");
+  await app.press("I'm safe, start the report");
+  await app.press("Continue");
+  await scrollTo(page, "Policy not active on incident date.");
+  await app.capture("claim-step2-uncovered");
+  await app.press("Close the report");
+  await app.capture("claim-close-sheet");
 });
 
 test("Survey slots in the console", async ({ staffConsole, page }) => {

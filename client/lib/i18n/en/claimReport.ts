@@ -1,7 +1,6 @@
 export const claimReport = {
   title: "Report a claim",
   open: "Open",
-  types: { collision: "Collision", theft: "Theft", flood: "Flood", other: "Other" },
   card: {
     draft: "Finish your claim report",
     refused: "Your report needs a change",
@@ -63,7 +62,6 @@ export const claimReport = {
   policy: {
     heading: "Which car is it?",
     message: "Choose the policy that covered it on the day.",
-    statuses: { active: "Active", upcoming: "Not started", expired: "Expired" },
     emptyTitle: "Link your policy first",
     emptyMessage: "You need the policy number and your plate. If you don't have them here, call us.",
     link: "Link a policy",
@@ -75,7 +73,8 @@ export const claimReport = {
     type: "Type of incident",
     date: "Date",
     time: "Time ({{zone}})",
-    maybeUncovered: "The policy saved on this phone doesn't cover this date. If you renewed it, carry on: we check when the report arrives.",
+    maybeUncovered:
+      "The policy saved on this phone doesn't cover this date. If you renewed it, carry on: we check when the report arrives.",
     location: "Location",
     landmark: "Landmark",
     landmarkPlaceholder: "Street, toll km or building",
@@ -154,7 +153,8 @@ export const claimReport = {
     noDeductibleDetail: "You pay no own risk on this policy.",
     uncovered: "This date may not be covered",
     noFloodExtension: "No flood extension",
-    noFloodExtensionDetail: "Flood damage may not be paid under this policy. You can still submit, and we'll review it.",
+    noFloodExtensionDetail:
+      "Flood damage may not be paid under this policy. You can still submit, and we'll review it.",
     totalLossOnly: "Total loss only",
     totalLossOnlyDetail: "This policy pays for theft or a total loss, not for partial damage. You can still submit.",
   },
@@ -166,7 +166,7 @@ export const claimReport = {
     timeInFuture: "This time is in the future.",
     policyNotActive: "Policy not active on incident date.",
     positionMissing: "Use your location or place the pin.",
-    descriptionMissing: "Tell us what happened.",
+    descriptionMissing: "Add a short description.",
     photoMissing: "Add at least one photo.",
     photoRefused: "Remove the marked photo and take it again.",
   },

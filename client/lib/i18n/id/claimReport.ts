@@ -1,7 +1,6 @@
 export const claimReport = {
   title: "Lapor klaim",
   open: "Buka",
-  types: { collision: "Tabrakan", theft: "Pencurian", flood: "Banjir", other: "Lainnya" },
   card: {
     draft: "Lanjutkan laporan klaim",
     refused: "Laporan perlu diperbaiki",
@@ -35,7 +34,7 @@ export const claimReport = {
   },
   scene: {
     title: "Di lokasi kejadian",
-    heading: "Tetap tenang. Utamakan keselamatan.",
+    heading: "Tetap tenang.",
     steps: {
       injuries: "Periksa semua orang. Jika ada yang terluka, segera hubungi 112 atau 119.",
       hazards: "Nyalakan lampu hazard. Pasang segitiga pengaman jika aman.",
@@ -52,7 +51,8 @@ export const claimReport = {
   wizard: {
     progress: "Langkah {{step}} dari {{total}}",
     saved: "Draf tersimpan di ponsel ini",
-    saveFailed: "Ponsel ini gagal menyimpan laporan. Biarkan Kemudi terbuka sampai terkirim, atau kosongkan penyimpanan.",
+    saveFailed:
+      "Ponsel ini gagal menyimpan laporan. Biarkan Kemudi terbuka sampai terkirim, atau kosongkan penyimpanan.",
     refused: "Laporan ini belum bisa kami terima. {{reason}}",
     close: "Tutup laporan",
     closeTitle: "Lanjutkan nanti?",
@@ -63,7 +63,6 @@ export const claimReport = {
   policy: {
     heading: "Mobil yang mana?",
     message: "Pilih polis yang berlaku pada hari kejadian.",
-    statuses: { active: "Aktif", upcoming: "Belum berlaku", expired: "Berakhir" },
     emptyTitle: "Hubungkan polis dulu",
     emptyMessage: "Siapkan nomor polis dan pelat nomor. Jika tidak ada, telepon kami.",
     link: "Hubungkan polis",
@@ -75,7 +74,8 @@ export const claimReport = {
     type: "Jenis kejadian",
     date: "Tanggal",
     time: "Jam ({{zone}})",
-    maybeUncovered: "Polis yang tersimpan di ponsel ini tidak mencakup tanggal tersebut. Jika sudah diperpanjang, lanjutkan saja: kami periksa saat laporan masuk.",
+    maybeUncovered:
+      "Polis yang tersimpan di ponsel ini tidak mencakup tanggal tersebut. Jika sudah diperpanjang, lanjutkan saja: kami periksa saat laporan masuk.",
     location: "Lokasi",
     landmark: "Patokan",
     landmarkPlaceholder: "Jalan, KM tol, atau gedung",
@@ -95,7 +95,10 @@ export const claimReport = {
     otherPartyPlate: "Pelat nomor",
     otherPartyInsurer: "Perusahaan asuransi",
   },
-  theftPhotos: { heading: "Tunjukkan lokasinya", message: "Tambahkan 1 sampai 10 foto. Foto diunggah selagi Anda melanjutkan." },
+  theftPhotos: {
+    heading: "Tunjukkan lokasinya",
+    message: "Tambahkan 1 sampai 10 foto. Foto diunggah selagi Anda melanjutkan.",
+  },
   photos: {
     heading: "Tunjukkan kerusakannya",
     message: "Tambahkan 1 sampai 10 foto. Foto diunggah selagi Anda melanjutkan.",
@@ -154,9 +157,11 @@ export const claimReport = {
     noDeductibleDetail: "Polis ini tanpa biaya risiko sendiri.",
     uncovered: "Tanggal ini mungkin tidak dijamin",
     noFloodExtension: "Tanpa perluasan banjir",
-    noFloodExtensionDetail: "Kerusakan akibat banjir mungkin tidak diganti. Anda tetap bisa mengirim, dan kami akan meninjaunya.",
+    noFloodExtensionDetail:
+      "Kerusakan akibat banjir mungkin tidak diganti. Anda tetap bisa mengirim, dan kami akan meninjaunya.",
     totalLossOnly: "Total Loss Only (TLO)",
-    totalLossOnlyDetail: "Polis ini menjamin kehilangan atau kerusakan total, bukan kerusakan sebagian. Anda tetap bisa mengirim.",
+    totalLossOnlyDetail:
+      "Polis ini menjamin kehilangan atau kerusakan total, bukan kerusakan sebagian. Anda tetap bisa mengirim.",
   },
   problems: {
     policyMissing: "Pilih polis untuk melanjutkan.",
@@ -166,7 +171,7 @@ export const claimReport = {
     timeInFuture: "Waktu ini belum terjadi.",
     policyNotActive: "Polis tidak aktif pada tanggal kejadian.",
     positionMissing: "Gunakan lokasi Anda atau tandai di peta.",
-    descriptionMissing: "Ceritakan kejadiannya.",
+    descriptionMissing: "Isi kronologi singkat.",
     photoMissing: "Tambahkan minimal satu foto.",
     photoRefused: "Hapus foto yang ditandai, lalu ambil ulang.",
   },
@@ -175,7 +180,8 @@ export const claimReport = {
     sending: "Sedang mengirim",
     sendingMessage: "Biarkan Kemudi terbuka sebentar. Nomor klaim akan muncul di sini.",
     waiting: "Menunggu dikirim",
-    waitingMessage: "Laporan terkirim otomatis saat ada koneksi dan Kemudi terbuka. Setelah itu kami kabari nomor klaimnya.",
+    waitingMessage:
+      "Laporan terkirim otomatis saat ada koneksi dan Kemudi terbuka. Setelah itu kami kabari nomor klaimnya.",
     photoProgress_one: "{{uploadedCount}} dari {{count}} foto terunggah",
     photoProgress_other: "{{uploadedCount}} dari {{count}} foto terunggah",
     photoDetail: "Pengiriman dilanjutkan dari foto terakhir",
@@ -220,7 +226,8 @@ export const claimReport = {
     confirm: "Pesan {{time}}",
     booked: "Survei dijadwalkan {{time}}.",
     lockedTitle: "Jadwal ini tidak bisa diubah di sini",
-    lockedMessage: "Jadwal bisa diubah sampai 24 jam sebelum survei. Setelah itu, telepon atau kirim pesan kepada kami.",
+    lockedMessage:
+      "Jadwal bisa diubah sampai 24 jam sebelum survei. Setelah itu, telepon atau kirim pesan kepada kami.",
   },
   errors: {
     policy_not_active: "Polis tidak aktif pada tanggal kejadian.",

@@ -5,12 +5,20 @@ import { Keyboard } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { CallAssistanceButton } from "@/components/CallButton";
 import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
+import { usePolicies } from "@/hooks/queries/policies";
 import { useClaimDraftStore, useClaimReporting } from "@/hooks/useClaimDrafts";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useToast } from "@/hooks/useToast";
-import { listDraftProblems, WIZARD_STEPS, type ClaimDraft, type DraftProblem, type WizardStep } from "@/lib/domain/claimDraft";
+import {
+  listDraftProblems,
+  WIZARD_STEPS,
+  type ClaimDraft,
+  type DraftProblem,
+  type WizardStep,
+} from "@/lib/domain/claimDraft";
 import { useDraftCoverage } from "../useDraftCoverage";
 import { CloseWizardButton } from "./CloseWizardButton";
 import { IncidentStep } from "./IncidentStep";
@@ -39,6 +47,8 @@ export function ClaimWizard({ draft }: { draft: ClaimDraft }): ReactElement {
   const coverage = useDraftCoverage(draft);
   // The time of the last blocked attempt to continue. Problems stay hidden until there is one.
   const [blockedAt, setBlockedAt] = useState<Date | null>(null);
+  const [isEditingFromReview, setIsEditingFromReview] = useState(false);
+  const hasPolicies = Boolean(usePolicies().data?.length);
   const { step } = draft;
   const stepIndex = WIZARD_STEPS.indexOf(step);
   const StepComponent = STEP_COMPONENTS[step];
@@ -50,7 +60,13 @@ export function ClaimWizard({ draft }: { draft: ClaimDraft }): ReactElement {
   function showStep(nextStep: WizardStep): void {
     Keyboard.dismiss();
     setBlockedAt(null);
+    setIsEditingFromReview(false);
     changeDraft({ step: nextStep, refusalCode: undefined });
+  }
+
+  function editStep(earlierStep: WizardStep): void {
+    showStep(earlierStep);
+    setIsEditingFromReview(true);
   }
 
   usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
@@ -74,7 +90,7 @@ export function ClaimWizard({ draft }: { draft: ClaimDraft }): ReactElement {
       changeDraft({ step: blockedStep });
       setBlockedAt(now);
       showToast({ message: t(`problems.${firstProblem}`), isError: true });
-    } else if (nextStep) showStep(nextStep);
+    } else if (nextStep) showStep(isEditingFromReview ? "review" : nextStep);
     else void submitReport();
   }
 
@@ -83,7 +99,14 @@ export function ClaimWizard({ draft }: { draft: ClaimDraft }): ReactElement {
     return problem && t(`problems.${problem}`);
   }
 
-  const continueLabel = step === "survey" && !draft.survey ? t("survey.bookLater") : t("common:continue");
+  function renderFooter(): ReactElement {
+    if (step === "policy" && !hasPolicies && !draft.policyId) return <CallAssistanceButton />;
+    if (step === "review") return <Button label={t("review.submit")} icon="send" onPress={continueWizard} />;
+    if (step === "survey" && !draft.survey)
+      return <Button label={t("survey.bookLater")} variant="secondary" onPress={continueWizard} />;
+    return <Button label={t("common:continue")} onPress={continueWizard} />;
+  }
+
   const textKey = step === "photos" && draft.type === "theft" ? "theftPhotos" : step;
   return (
     <Screen
@@ -91,13 +114,7 @@ export function ClaimWizard({ draft }: { draft: ClaimDraft }): ReactElement {
       gap="lg"
       contentKey={step}
       headerRight={<CloseWizardButton draftId={draft.id} />}
-      footer={
-        step === "review" ? (
-          <Button key="submit" label={t("review.submit")} icon="send" onPress={continueWizard} />
-        ) : (
-          <Button label={continueLabel} variant={step === "survey" && !draft.survey ? "secondary" : "primary"} onPress={continueWizard} />
-        )
-      }
+      footer={renderFooter()}
     >
       <StepIndicator stepIndex={stepIndex} />
       <Stack gap="xs">
@@ -108,8 +125,14 @@ export function ClaimWizard({ draft }: { draft: ClaimDraft }): ReactElement {
           {t(`${textKey}.message`)}
         </AppText>
       </Stack>
-      {draft.refusalCode && <Banner tone="danger" icon="alert-triangle" message={t("wizard.refused", { reason: getErrorText(draft.refusalCode) })} />}
-      <StepComponent {...{ draft, coverage, getError }} onChange={changeDraft} />
+      {draft.refusalCode && (
+        <Banner
+          tone="danger"
+          icon="alert-triangle"
+          message={t("wizard.refused", { reason: getErrorText(draft.refusalCode) })}
+        />
+      )}
+      <StepComponent {...{ draft, coverage, getError }} onChange={changeDraft} onEditStep={editStep} />
       {hasSaveFailed ? (
         <Banner tone="danger" icon="hard-drive" message={t("wizard.saveFailed")} />
       ) : (

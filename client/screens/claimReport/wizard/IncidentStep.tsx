@@ -20,12 +20,12 @@ import type { StepProps } from "./stepProps";
 const AT_SCENE_MINUTES = 30;
 
 export function IncidentStep({ draft, coverage, getError, onChange }: StepProps): ReactElement {
-  const { t } = useTranslation("claimReport");
+  const { t } = useTranslation(["claimReport", "claims"]);
   const now = useNow();
   const incidentAt = getIncidentInstant(draft);
   const typeChoices = (Object.keys(INCIDENT_APPEARANCES) as IncidentType[]).map((value) => ({
     value,
-    label: t(`types.${value}`),
+    label: t(`claims:types.${value}`),
     ...INCIDENT_APPEARANCES[value],
   }));
 
@@ -34,6 +34,15 @@ export function IncidentStep({ draft, coverage, getError, onChange }: StepProps)
       <Field label={t("incident.type")} error={getError("typeMissing")}>
         <ChoiceTiles columnCount={2} choices={typeChoices} value={draft.type} onChange={(type) => onChange({ type })} />
       </Field>
+      <TextField
+        label={t("incident.description")}
+        multiline
+        hint={t("incident.descriptionHint")}
+        error={getError("descriptionMissing")}
+        maxLength={2000}
+        value={draft.description}
+        onChangeText={(description) => onChange({ description })}
+      />
       <Inline gap="md" align="flex-start" isWrapping>
         <View style={styles.dateColumn}>
           <DateField
@@ -53,7 +62,9 @@ export function IncidentStep({ draft, coverage, getError, onChange }: StepProps)
           />
         </View>
       </Inline>
-      {coverage.gap === "confirmed" && <Banner tone="danger" icon="shield-off" message={t("problems.policyNotActive")} />}
+      {coverage.gap === "confirmed" && (
+        <Banner tone="danger" icon="shield-off" message={t("problems.policyNotActive")} />
+      )}
       {coverage.gap === "suspected" && <Banner tone="warning" icon="shield" message={t("incident.maybeUncovered")} />}
       <Field label={t("incident.location")} error={getError("positionMissing")}>
         <LocationPicker
@@ -70,15 +81,6 @@ export function IncidentStep({ draft, coverage, getError, onChange }: StepProps)
         maxLength={200}
         value={draft.landmark}
         onChangeText={(landmark) => onChange({ landmark })}
-      />
-      <TextField
-        label={t("incident.description")}
-        multiline
-        hint={t("incident.descriptionHint")}
-        error={getError("descriptionMissing")}
-        maxLength={2000}
-        value={draft.description}
-        onChangeText={(description) => onChange({ description })}
       />
       <OptionalDetails {...{ draft, onChange }} />
     </>

@@ -6,7 +6,6 @@ import { AppText } from "@/components/AppText";
 import { Badge, PlateBadge } from "@/components/Badge";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { CallAssistanceButton } from "@/components/CallButton";
 import { Selectable } from "@/components/Choices";
 import { Icon } from "@/components/Icon";
 import { Inline, Stack } from "@/components/Stack";
@@ -16,11 +15,14 @@ import { radii, spacing } from "@/constants/theme";
 import { usePolicies } from "@/hooks/queries/policies";
 import { useVehicles } from "@/hooks/queries/vehicles";
 import { useFormat } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
 import { useTheme } from "@/hooks/useTheme";
 import type { Schemas } from "@/lib/api/types";
+import { summarizePolicyStatus } from "@/lib/domain/policyStatus";
+import { getLocalDate } from "@/lib/i18n/format";
 import type { StepProps } from "./stepProps";
 
-const STATUS_TONES = { active: "success", upcoming: "primary", expired: "neutral" } as const;
+const STATUS_TONES = { active: "success", expiring: "warning", upcoming: "primary", expired: "neutral" } as const;
 
 interface PolicyOptionProps {
   policy: Schemas["Policy"];
@@ -29,17 +31,21 @@ interface PolicyOptionProps {
 }
 
 function PolicyOption({ policy, isSelected, onPress }: PolicyOptionProps): ReactElement {
-  const { t } = useTranslation("claimReport");
+  const { t } = useTranslation("policies");
   const { formatDate } = useFormat();
   const { colors } = useTheme();
-  const { plate, policyNumber, status, currentPeriod } = policy;
+  const { plate, policyNumber } = policy;
+  const { status, period } = summarizePolicyStatus(policy, getLocalDate(useNow()));
   const vehicle = useVehicles().data?.find((candidate) => candidate.plate === plate);
-  const statusLabel = t(`policy.statuses.${status}`);
+  const statusLabel = t(`statuses.${status}`);
   return (
     <Selectable
       {...{ isSelected, onPress }}
       label={`${plate}, ${policyNumber}, ${statusLabel}`}
-      style={[styles.option, { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.surface }]}
+      style={[
+        styles.option,
+        { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.surface },
+      ]}
     >
       <Stack gap="sm" isFlexible>
         <Inline isWrapping>
@@ -52,7 +58,7 @@ function PolicyOption({ policy, isSelected, onPress }: PolicyOptionProps): React
             {policyNumber}
           </AppText>
           <AppText variant="caption" tone="neutral">
-            {formatDate(currentPeriod.startDate)} – {formatDate(currentPeriod.endDate)}
+            {formatDate(period.startDate)} – {formatDate(period.endDate)}
           </AppText>
         </Stack>
       </Stack>
@@ -67,21 +73,15 @@ export function PolicyStep({ draft, onChange }: StepProps): ReactElement {
   const query = usePolicies();
   const linkPolicy = (): void => navigation.navigate("PolicyLink");
 
-  if (!query.data?.length) {
+  if (!query.data) return <QueryPlaceholder query={query} skeleton={<Skeleton rowCount={2} />} />;
+  if (query.data.length === 0) {
     return (
-      <>
-        {query.data ? (
-          <EmptyState
-            icon="shield"
-            title={t("policy.emptyTitle")}
-            message={t("policy.emptyMessage")}
-            action={{ label: t("policy.link"), icon: "link", onPress: linkPolicy }}
-          />
-        ) : (
-          <QueryPlaceholder query={query} skeleton={<Skeleton rowCount={2} />} />
-        )}
-        <CallAssistanceButton />
-      </>
+      <EmptyState
+        icon="shield"
+        title={t("policy.emptyTitle")}
+        message={t("policy.emptyMessage")}
+        action={{ label: t("policy.link"), icon: "link", onPress: linkPolicy }}
+      />
     );
   }
 
@@ -90,7 +90,12 @@ export function PolicyStep({ draft, onChange }: StepProps): ReactElement {
       <OfflineBanner message={t("start.offline")} />
       <Stack gap="md" role="radiogroup">
         {query.data.map((policy) => (
-          <PolicyOption key={policy.id} policy={policy} isSelected={policy.id === draft.policyId} onPress={() => onChange({ policyId: policy.id })} />
+          <PolicyOption
+            key={policy.id}
+            policy={policy}
+            isSelected={policy.id === draft.policyId}
+            onPress={() => onChange({ policyId: policy.id })}
+          />
         ))}
       </Stack>
       <Button label={t("policy.linkAnother")} icon="plus" variant="plain" onPress={linkPolicy} />
@@ -99,5 +104,12 @@ export function PolicyStep({ draft, onChange }: StepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.lg, borderWidth: 2, borderRadius: radii.card },
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderWidth: 2,
+    borderRadius: radii.card,
+  },
 });

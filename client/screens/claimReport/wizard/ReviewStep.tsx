@@ -10,21 +10,26 @@ import { Row, RowGroup } from "@/components/Row";
 import { Inline } from "@/components/Stack";
 import { radii, spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
-import { getIncidentInstant, type WizardStep } from "@/lib/domain/claimDraft";
+import { getIncidentInstant } from "@/lib/domain/claimDraft";
 import { SurveyRow } from "../SurveyRow";
 import { INCIDENT_APPEARANCES } from "./incidentTypes";
 import { PolicyNotes } from "./PolicyNotes";
 import type { StepProps } from "./stepProps";
 
-const joinParts = (parts: (string | false | undefined)[]): string => parts.filter((part) => part && part.trim()).join(" · ");
+const joinParts = (parts: (string | false | undefined)[]): string =>
+  parts.filter((part) => part && part.trim()).join(" · ");
 
-export function ReviewStep({ draft, coverage, onChange }: StepProps): ReactElement {
-  const { t } = useTranslation("claimReport");
+export function ReviewStep({ draft, coverage, onEditStep }: StepProps): ReactElement {
+  const { t } = useTranslation(["claimReport", "claims"]);
   const { formatDateTime } = useFormat();
   const { type = "other", position, survey, photos, hasInjuries, isDrivable } = draft;
   const incidentAt = getIncidentInstant(draft);
-  const createStepOpener = (step: WizardStep) => (): void => onChange({ step });
-  const otherParty = joinParts([draft.otherPartyName, draft.otherPartyPhone, draft.otherPartyPlate, draft.otherPartyInsurer]);
+  const otherParty = joinParts([
+    draft.otherPartyName,
+    draft.otherPartyPhone,
+    draft.otherPartyPlate,
+    draft.otherPartyInsurer,
+  ]);
   const answers = joinParts([
     hasInjuries !== undefined && t(`details.hasInjuries.${hasInjuries ? "yes" : "no"}`),
     isDrivable !== undefined && t(`details.isDrivable.${isDrivable ? "yes" : "no"}`),
@@ -37,13 +42,19 @@ export function ReviewStep({ draft, coverage, onChange }: StepProps): ReactEleme
       <Section title={t("review.report")}>
         <RowGroup>
           {coverage.policy && (
-            <Row icon="shield" tone="success" title={coverage.policy.plate} detail={coverage.policy.policyNumber} onPress={createStepOpener("policy")} />
+            <Row
+              icon="shield"
+              tone="success"
+              title={coverage.policy.plate}
+              detail={coverage.policy.policyNumber}
+              onPress={() => onEditStep("policy")}
+            />
           )}
           <Row
             {...INCIDENT_APPEARANCES[type]}
-            title={t(`types.${type}`)}
+            title={t(`claims:types.${type}`)}
             detail={joinParts([incidentAt && formatDateTime(incidentAt, "full", draft.timeZone), answers])}
-            onPress={createStepOpener("incident")}
+            onPress={() => onEditStep("incident")}
           >
             <AppText variant="small" style={styles.addition}>
               {draft.description.trim()}
@@ -54,20 +65,43 @@ export function ReviewStep({ draft, coverage, onChange }: StepProps): ReactEleme
             tone="warning"
             title={draft.landmark.trim() || t("incident.location")}
             detail={position && formatCoordinates(position)}
-            onPress={createStepOpener("incident")}
+            onPress={() => onEditStep("incident")}
           />
-          {otherParty !== "" && <Row icon="user" tone="neutral" title={t("details.otherParty")} detail={otherParty} onPress={createStepOpener("incident")} />}
-          <Row icon="camera" tone="accent" title={t("review.photoCount", { count: photos.length })} onPress={createStepOpener("photos")}>
+          {otherParty !== "" && (
+            <Row
+              icon="user"
+              tone="neutral"
+              title={t("details.otherParty")}
+              detail={otherParty}
+              onPress={() => onEditStep("incident")}
+            />
+          )}
+          <Row
+            icon="camera"
+            tone="accent"
+            title={t("review.photoCount", { count: photos.length })}
+            onPress={() => onEditStep("photos")}
+          >
             <Inline gap="xs" isWrapping style={styles.addition}>
               {photos.map((photo) => (
-                <Photo key={photo.id} photo={photo} label={t(`photos.prompts.${photo.prompt}`)} style={styles.thumbnail} />
+                <Photo
+                  key={photo.id}
+                  photo={photo}
+                  label={t(`photos.prompts.${photo.prompt}`)}
+                  style={styles.thumbnail}
+                />
               ))}
             </Inline>
           </Row>
           {survey ? (
-            <SurveyRow survey={survey} onPress={createStepOpener("survey")} />
+            <SurveyRow survey={survey} onPress={() => onEditStep("survey")} />
           ) : (
-            <Row icon="calendar" title={t("review.noSurvey")} detail={t("review.noSurveyDetail")} onPress={createStepOpener("survey")} />
+            <Row
+              icon="calendar"
+              title={t("review.noSurvey")}
+              detail={t("review.noSurveyDetail")}
+              onPress={() => onEditStep("survey")}
+            />
           )}
         </RowGroup>
       </Section>

@@ -1,3 +1,4 @@
+import { max, min } from "date-fns";
 import { and, eq, exists, gt, gte, lt, or, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import type { Database } from "../../db/database";
@@ -21,15 +22,19 @@ export function buildSlotDateCondition(
   getFirstDate: (timeZone: TimeZone) => string,
   dayCount: number,
 ): SQL | undefined {
-  return or(
-    ...TIME_ZONES.map((timeZone) => {
-      const firstDate = getFirstDate(timeZone);
-      return and(
-        eq(insurerLocations.timeZone, timeZone),
-        gte(surveySlots.start, buildInstant(firstDate, "00:00", timeZone)),
-        lt(surveySlots.start, buildInstant(addCalendarDays(firstDate, dayCount), "00:00", timeZone)),
-      );
-    }),
+  const ranges = TIME_ZONES.map((timeZone) => {
+    const firstDate = getFirstDate(timeZone);
+    const end = buildInstant(addCalendarDays(firstDate, dayCount), "00:00", timeZone);
+    return { timeZone, start: buildInstant(firstDate, "00:00", timeZone), end };
+  });
+  const isBetween = (start: Date, end: Date): SQL | undefined =>
+    and(gte(surveySlots.start, start), lt(surveySlots.start, end));
+  return and(
+    // The overall range bounds the index scan, which the alternatives per zone cannot.
+    isBetween(min(ranges.map(({ start }) => start)), max(ranges.map(({ end }) => end))),
+    or(
+      ...ranges.map(({ timeZone, start, end }) => and(eq(insurerLocations.timeZone, timeZone), isBetween(start, end))),
+    ),
   );
 }
 
