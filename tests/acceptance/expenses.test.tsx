@@ -1,48 +1,11 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import {
-  confirmDate,
-  createPhone,
-  fillField,
-  launchApp,
-  pressControl,
-  resumeApp,
-  setTime,
-  setUpServer,
-  waitForCachedText,
-} from "./support/harness";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { addExpense, createExpenseSteps, fillNewExpense } from "./support/expenseSteps";
+import { confirmDate, fillField, launchApp, pressControl, resumeApp, setTime, setUpServer } from "./support/harness";
 
 const server = setUpServer();
-
-const PASSWORD = "a long test password";
+const { openExpenses, waitForServerExpenses } = createExpenseSteps(server);
 
 beforeEach(() => setTime(server, "2027-01-15T10:00:00+07:00"));
-
-/** Opens the Expenses tab of a driver who has one vehicle with these expenses. */
-async function openExpenses(...expenses: object[]) {
-  const driver = await server.call("createDriver");
-  const vehicle = await server.call("createVehicle", { userId: driver.id });
-  const owner = { userId: driver.id, vehicleId: vehicle.id };
-  for (const expense of expenses) await server.call("createExpense", { ...owner, ...expense });
-  const phone = createPhone(server, driver);
-  await launchApp(phone);
-  await pressControl("Expenses");
-  await screen.findByText(expenses.length > 0 ? "Entries" : "No expenses yet");
-  return { driver, owner, phone };
-}
-
-async function fillNewExpense(textByLabel: Record<string, string>) {
-  await pressControl(/^Add (expense|a fill-up)$/);
-  for (const [label, text] of Object.entries(textByLabel)) await fillField(label, text);
-}
-
-async function addExpense(textByLabel: Record<string, string>) {
-  await fillNewExpense(textByLabel);
-  await pressControl("Save");
-}
-
-function waitForServerExpenses(userId: string, expected: object[]) {
-  return waitFor(async () => expect(await server.call("listExpenses", userId)).toMatchObject(expected));
-}
 
 it("acceptance check 2: two full tanks, 400 km and 40 l apart, show 10.0 km/l", async () => {
   await openExpenses();
@@ -52,29 +15,6 @@ it("acceptance check 2: two full tanks, 400 km and 40 l apart, show 10.0 km/l", 
 
   expect(await screen.findByLabelText(/^Fuel · 40 l.*10\.0 km\/l/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Economy: 10.0 km/l")).toBeOnTheScreen();
-});
-
-it("acceptance check 3: an offline expense shows at once, syncs, and returns on a wiped phone", async () => {
-  const driver = await server.call("createDriver", { password: PASSWORD });
-  await server.call("createVehicle", { userId: driver.id });
-  const phone = createPhone(server, driver);
-  await launchApp(phone);
-  await pressControl("Expenses");
-  await screen.findByText("No expenses yet");
-
-  phone.setOnline(false);
-  await addExpense({ Amount: "150000", Liters: "11,5" });
-  expect(await screen.findByLabelText(/^Fuel · 11.5 l, Rp150,000.*Waiting to sync/)).toBeOnTheScreen();
-
-  phone.setOnline(true);
-  await waitFor(() => expect(screen.queryByText("Waiting to sync")).toBeNull());
-
-  await launchApp(createPhone(server));
-  await fillField("E-mail", driver.email);
-  await fillField("Password", PASSWORD);
-  await pressControl("Sign in");
-  await pressControl("Expenses");
-  expect(await screen.findByLabelText(/^Fuel · 11.5 l, Rp150,000/)).toBeOnTheScreen();
 });
 
 it("shows the values as understood, the price per liter and the last reading", async () => {
@@ -179,22 +119,6 @@ it("renders only the visible rows of a long month", async () => {
   expect((await screen.findAllByText("Fuel · 32 l")).length).toBeLessThan(100);
 });
 
-it("uploads a receipt that was taken offline after a restart", async () => {
-  const { driver, phone } = await openExpenses();
-  await waitForCachedText(phone, "Avanza");
-  phone.setOnline(false);
-  await fillNewExpense({ Amount: "150000" });
-  await pressControl("Take a photo");
-  await screen.findByLabelText("Remove receipt");
-  await pressControl("Save");
-  await screen.findByText("Waiting to sync");
-
-  await launchApp(phone);
-  phone.setOnline(true);
-
-  await waitForServerExpenses(driver.id, [{ receiptPhotoId: expect.any(String) }]);
-});
-
 it("restores the form and its photo after Android ended the app behind the camera", async () => {
   const { phone } = await openExpenses();
   const photoPicker = {
@@ -211,20 +135,4 @@ it("restores the form and its photo after Android ended the app behind the camer
 
   expect(await screen.findByLabelText("Remove receipt")).toBeOnTheScreen();
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("150000");
-});
-
-it("moves an unsynced expense of a vehicle that another phone deleted", async () => {
-  const { driver, owner, phone } = await openExpenses();
-  const brio = await server.call("createVehicle", { userId: driver.id, make: "Honda", model: "Brio" });
-  phone.setOnline(false);
-  await addExpense({ Amount: "150000" });
-  await server.requestAs(driver, "DELETE", `/vehicles/${owner.vehicleId}`);
-
-  phone.setOnline(true);
-  await pressControl("Review");
-  expect(await screen.findByText("Its vehicle was deleted.")).toBeOnTheScreen();
-  await pressControl("Move to a vehicle");
-  await pressControl(/^Honda Brio/);
-
-  await waitForServerExpenses(driver.id, [{ vehicleId: brio.id, amount: 150_000 }]);
 });

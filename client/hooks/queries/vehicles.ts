@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useAccount } from "@/hooks/useServices";
+import { useSyncEngine } from "@/hooks/useSyncedRecords";
 import { readData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
@@ -68,6 +69,7 @@ export function useSaveVehicle(id: string | undefined) {
 
 export function useDeleteVehicle(id: string) {
   const { api } = useAccount();
+  const syncEngine = useSyncEngine();
   const updateList = useVehicleListUpdate();
   return useMutation({
     async mutationFn() {
@@ -75,6 +77,7 @@ export function useDeleteVehicle(id: string) {
         // An earlier attempt or another phone has already deleted it.
         if (!hasErrorCode(error, "not_found")) throw error;
       });
+      await syncEngine.discardVehicleChanges(id);
     },
     onSuccess: () => updateList((vehicles) => vehicles.filter((vehicle) => vehicle.id !== id)),
   });

@@ -88,6 +88,16 @@ export class SyncEngine {
     );
   }
 
+  /** Call this after this phone has deleted the vehicle. Otherwise its unsynced records would return as refused. */
+  async discardVehicleChanges(vehicleId: string): Promise<void> {
+    for (const kind of RECORD_KINDS) {
+      const ids = [...this.store.getView(kind).unsyncedEntries]
+        .filter(([, { pending }]) => pending?.record?.vehicleId === vehicleId)
+        .map(([id]) => id);
+      await this.discardChanges(kind, ids);
+    }
+  }
+
   /** Call this before saving the expense. The file uploads ahead of it, and is deleted at a later launch. */
   addReceiptFile(photoId: string, fileName: string): Promise<void> {
     return this.store.updateMetadata(({ receiptFileNames }) => ({

@@ -9,26 +9,14 @@ import { Sheet } from "@/components/Sheet";
 import { getVehicleName, VehicleSheet } from "@/components/VehicleSheet";
 import { useVehicles } from "@/hooks/queries/vehicles";
 import { useNow } from "@/hooks/useNow";
-import { DEFAULT_CURRENCY, EXPENSE_CATEGORIES } from "@/lib/domain/expense";
+import { DEFAULT_CURRENCY } from "@/lib/domain/expense";
 import type { ExpenseFormValues } from "@/lib/domain/expenseForm";
 import { getLocalDate } from "@/lib/i18n/format";
-import { CATEGORY_APPEARANCES } from "./categories";
 
 const COMMON_CURRENCIES = [DEFAULT_CURRENCY, "MYR", "SGD", "BND", "USD", "EUR"];
 
 interface DetailFieldProps {
   control: Control<ExpenseFormValues>;
-}
-
-export function CategoryField({ control }: DetailFieldProps): ReactElement {
-  const { t } = useTranslation("expenses");
-  const { value, onChange } = useController({ control, name: "category" }).field;
-  const choices = EXPENSE_CATEGORIES.map((category) => ({
-    value: category,
-    label: t(`categories.${category}`),
-    icon: CATEGORY_APPEARANCES[category].icon,
-  }));
-  return <ChoiceChips {...{ choices, value, onChange }} />;
 }
 
 export function FillSwitches({ control }: DetailFieldProps): ReactElement {

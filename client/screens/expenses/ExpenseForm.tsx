@@ -15,7 +15,8 @@ import { convertToExpense, type ExpenseFormValues } from "@/lib/domain/expenseFo
 import { getMonth } from "@/lib/domain/expenseSummary";
 import { findHigherPreviousKm } from "@/lib/domain/odometer";
 import { playSuccessHaptic } from "@/lib/haptics";
-import { CategoryField, CurrencyField, ExpenseDateField, FillSwitches, VehicleField } from "./DetailFields";
+import { CategoryField } from "./CategoryField";
+import { CurrencyField, ExpenseDateField, FillSwitches, VehicleField } from "./DetailFields";
 import { AmountField, LitersField, OdometerField } from "./NumberFields";
 import { ReceiptField } from "./ReceiptField";
 import { useSelectedMonth } from "./SelectedMonth";

@@ -6,8 +6,8 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Row, RowGroup } from "@/components/Row";
+import { LargeTitle } from "@/components/ScreenFrame";
 import { Sheet } from "@/components/Sheet";
-import { Inline } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
 import { getVehicleName, VehicleSheet } from "@/components/VehicleSheet";
 import { radii, sizes, spacing } from "@/constants/theme";
@@ -80,29 +80,23 @@ function TransferMenu(): ReactElement {
   );
 }
 
-/** The controls move under the title when they do not fit beside it. */
 export function ExpensesTitle({ vehicle }: { vehicle: Vehicle | undefined }): ReactElement {
-  const { t } = useTranslation("expenses");
+  const { t } = useTranslation();
   return (
-    <Inline isWrapping justify="space-between" style={styles.title}>
-      <AppText variant="title" role="heading">
-        {t("title")}
-      </AppText>
+    <LargeTitle title={t("tabs.expenses")}>
       {vehicle && (
-        <Inline justify="flex-end" style={styles.controls}>
+        <>
           <VehicleSwitch vehicle={vehicle} />
           <TransferMenu />
-        </Inline>
+        </>
       )}
-    </Inline>
+    </LargeTitle>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: 48, alignContent: "center" },
-  controls: { flexGrow: 1, flexBasis: 150 },
   vehicle: {
-    flexShrink: 1,
+    maxWidth: "36%",
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -6,7 +6,6 @@ import { ListScreen } from "@/components/ListScreen";
 import { ConfirmSheet } from "@/components/Sheet";
 import { EmptyState } from "@/components/States";
 import { VehicleSheet } from "@/components/VehicleSheet";
-import { useVehicles } from "@/hooks/queries/vehicles";
 import { useRecordActions, useRefusedRecords, useSyncEngine } from "@/hooks/useSyncedRecords";
 import { useToast } from "@/hooks/useToast";
 import type { RefusedRecord } from "@/lib/sync/types";
@@ -25,10 +24,6 @@ export function RefusedRecordsScreen({ navigation }: ScreenProps<"RefusedRecords
   const [recordsToMove, setRecordsToMove] = useState<RefusedRecord[]>([]);
   const [recordToDiscard, setRecordToDiscard] = useState<RefusedRecord | null>(null);
   const recordsWithoutVehicle = refusedRecords.filter(({ refusal }) => refusal.code === "vehicle_not_found");
-
-  // The saved list can still hold the vehicle that another phone deleted.
-  const { refetch: refetchVehicles } = useVehicles();
-  useEffect(() => void refetchVehicles(), [refetchVehicles]);
 
   async function moveRecords(vehicleId: string): Promise<void> {
     await expenseActions.saveRecords(

@@ -1,8 +1,9 @@
 import { onlineManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState, useSyncExternalStore, type ReactElement, type ReactNode } from "react";
+import { VEHICLES_QUERY_KEY } from "@/hooks/queries/vehicles";
 import { useOnForeground } from "@/hooks/useOnForeground";
 import { useAccount, useAdapters } from "@/hooks/useServices";
-import { SyncEngineContext } from "@/hooks/useSyncedRecords";
+import { SyncEngineContext, useRefusedRecords } from "@/hooks/useSyncedRecords";
 import { isRetryableError } from "@/lib/api/errors";
 import type { Account } from "@/lib/session/account";
 import { SyncEngine } from "@/lib/sync/syncEngine";
@@ -25,6 +26,16 @@ function createEngine({ api, storage, photos }: Account): SyncEngine {
       deleteReceipt: (id, fileName) => photos.deletePhoto({ id, fileName }),
     },
   });
+}
+
+/** A refusal can be the first sign that another phone has deleted a vehicle. */
+function VehicleListRefresher(): null {
+  const queryClient = useQueryClient();
+  const refusalCount = useRefusedRecords().filter(({ refusal }) => refusal.code === "vehicle_not_found").length;
+  useEffect(() => {
+    if (refusalCount > 0) void queryClient.invalidateQueries({ queryKey: VEHICLES_QUERY_KEY });
+  }, [queryClient, refusalCount]);
+  return null;
 }
 
 export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
@@ -58,6 +69,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <SyncEngineContext value={engine}>
+      <VehicleListRefresher />
       <SelectedMonthProvider>{children}</SelectedMonthProvider>
     </SyncEngineContext>
   );

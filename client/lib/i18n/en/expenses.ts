@@ -1,12 +1,11 @@
 export const expenses = {
-  title: "Expenses",
   add: "Add expense",
   switchVehicle: "{{vehicle}}. Choose another vehicle",
   offline: "You're offline. New entries are saved and sync later.",
   syncFailed: "Sync didn't finish. Your entries are safe on this phone.",
   categories: { fuel: "Fuel", service: "Service", parts: "Parts", wash: "Wash", other: "Other" },
   units: {
-    km: "{{value}} km",
+    km: "{{value}}\u00A0km",
     liters: "{{value}} l",
     kmPerLiter: "{{value}} km/l",
     thousand: "{{value}}k",

@@ -1,14 +1,13 @@
 import type { expenses as en } from "../en/expenses";
 
 export const expenses: typeof en = {
-  title: "Pengeluaran",
   add: "Catat pengeluaran",
   switchVehicle: "{{vehicle}}. Pilih kendaraan lain",
   offline: "Anda sedang offline. Catatan baru disimpan dan disinkronkan nanti.",
   syncFailed: "Sinkronisasi belum selesai. Catatan Anda aman di ponsel ini.",
-  categories: { fuel: "BBM", service: "Servis", parts: "Suku cadang", wash: "Cuci", other: "Lainnya" },
+  categories: { fuel: "BBM", service: "Servis", parts: "Onderdil", wash: "Cuci", other: "Lainnya" },
   units: {
-    km: "{{value}} km",
+    km: "{{value}}\u00A0km",
     liters: "{{value}} l",
     kmPerLiter: "{{value}} km/l",
     thousand: "{{value}} rb",
@@ -107,8 +106,8 @@ export const expenses: typeof en = {
       managed_by_policy: "Pengingat ini mengikuti polis Anda, dan hilang saat polis dilepas.",
       invalid_field: "Ada isian yang tidak dapat diterima.",
     },
-    move: "Pindahkan ke kendaraan",
-    moveAll: "Pindahkan semua ({{total}}) ke kendaraan",
+    move: "Pindahkan",
+    moveAll: "Pindahkan semua ({{total}})",
     moved: "Sudah dipindahkan",
     discard: "Buang",
     discardTitle: "Buang perubahan ini?",
