@@ -44,7 +44,7 @@ export function NearbyScreen(): ReactElement {
 
   function getResultsDetail(): string {
     if (!origin) return t("common:location.locating");
-    if (!places?.length || !query.data) return t("radius", { kilometers: SEARCH_RADIUS_METERS / 1000 });
+    if (!places?.length) return t("radius", { kilometers: SEARCH_RADIUS_METERS / 1000 });
     return t("resultCount", { count: places.length });
   }
 

@@ -4,8 +4,9 @@ import { AppText } from "@/components/AppText";
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Row, RowGroup } from "@/components/Row";
-import { QueryPlaceholder, type QueryState } from "@/components/States";
+import { Skeleton, type QueryState } from "@/components/States";
 import type { Place } from "@/hooks/queries/places";
+import { useErrorText } from "@/hooks/useErrorText";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { CATEGORY_STYLES } from "./categories";
 import { useDistanceText } from "./useDistanceText";
@@ -20,30 +21,38 @@ interface PlaceListProps {
 export function PlaceList({ query, places, onOpen, onSearchInMapApp }: PlaceListProps): ReactElement {
   const { t } = useTranslation(["nearby", "common"]);
   const getDistanceText = useDistanceText();
+  const getErrorText = useErrorText();
   const isOnline = useIsOnline();
   const mapAppButton = (
     <Button label={t("searchInMapApp")} icon="external-link" variant="secondary" isCompact onPress={onSearchInMapApp} />
   );
 
+  // Banners, because the full-size offline and error states do not fit under the map.
+  const statusBanners = (
+    <>
+      <OfflineBanner message={t(places ? "offline" : "offlineUnsaved")} />
+      {query.error && isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off"
+          message={places ? t("refreshFailed") : getErrorText(query.error)}
+          action={{ label: t("common:retry"), onPress: query.refetch }}
+        />
+      )}
+    </>
+  );
+
   if (!places) {
     return (
       <>
-        <QueryPlaceholder query={query} />
-        {(query.isPaused || query.error) && mapAppButton}
+        {statusBanners}
+        {query.isPaused || query.error ? mapAppButton : <Skeleton />}
       </>
     );
   }
   return (
     <>
-      <OfflineBanner message={t("offline")} />
-      {query.error && isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off"
-          message={t("refreshFailed")}
-          action={{ label: t("common:retry"), onPress: query.refetch }}
-        />
-      )}
+      {statusBanners}
       {places.length === 0 && (
         <>
           <RowGroup>
@@ -61,7 +70,7 @@ export function PlaceList({ query, places, onOpen, onSearchInMapApp }: PlaceList
             label={`${place.name}, ${getDistanceText(place)}`}
             onPress={() => onOpen(place)}
           >
-            <AppText variant="caption" tone="neutral" numberOfLines={2}>
+            <AppText variant="caption" tone="neutral" numberOfLines={1}>
               <AppText variant="captionMedium" tone="primary">
                 {getDistanceText(place)}
               </AppText>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { City } from "@/hooks/queries/places";
 import { useAccount, useAdapters } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
-import type { Coordinates, LocationFailure } from "@/lib/adapters/types";
+import type { Coordinates, LocationFailure, LocationResult } from "@/lib/adapters/types";
 
 const POSITION_QUERY_KEY = ["nearby", "position"];
 const SAVED_CITY_QUERY_KEY = ["nearby", "city"];
@@ -40,8 +40,12 @@ export function useSearchOrigin(): SearchOriginState {
   const { data: result } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
     queryKey: POSITION_QUERY_KEY,
-    // Closing the permission prompt refocuses the app, so a refresh that asked again would loop.
-    queryFn: () => location.getPosition({ shouldAskPermission: !queryClient.getQueryData(POSITION_QUERY_KEY) }),
+    async queryFn(): Promise<LocationResult> {
+      const previous = queryClient.getQueryData<LocationResult>(POSITION_QUERY_KEY);
+      // Closing the permission prompt refocuses the app, so a refresh that asked again would loop.
+      const next = await location.getPosition({ shouldAskPermission: !previous });
+      return next.failure === "unavailable" && previous?.position ? previous : next;
+    },
     enabled: useIsFocused(),
     staleTime: ({ state }) => (state.data?.position ? POSITION_STALE_TIME_MS : 0),
   });

@@ -25,8 +25,7 @@ export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
             <Row
               icon="calendar"
               tone="accent"
-              title={formatDate(eventDate, "weekday")}
-              detail={formatDate(eventDate, "month")}
+              title={formatDate(eventDate)}
               trailing={<EventBadge eventDate={eventDate} today={today} />}
             />
             <Row icon="map-pin" tone="warning" title={venue} detail={city} />

@@ -1,6 +1,9 @@
 import { test } from "../support/screenshotTest";
 
-test("Inbox, News and Events, and the console's content", async ({ app, page, staffConsole }) => {
+test("Inbox, News and Events, and the console's content", async ({ app, page, server, staffConsole }) => {
+  await server.call("createContentItem", {
+    title: "Changes to the opening hours of every branch and service center in Greater Jakarta during the holidays",
+  });
   await app.open();
   await app.press(/^Inbox, /);
   await page.getByText("Welcome to Kemudi").waitFor();

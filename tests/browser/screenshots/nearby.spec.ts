@@ -20,19 +20,21 @@ test("Nearby with a position", async ({ app, page }) => {
   await app.capture("nearby-keyword");
   await app.press("Restaurant");
   await app.capture("nearby-empty");
+  await app.press("Gas station");
+  await page.context().setOffline(true);
+  await app.capture("nearby-offline");
+  await app.press("Service center");
+  await app.capture("nearby-offline-unsaved");
+  await page.context().setOffline(false);
   await app.breakRequests("/places", "hang");
   await app.press("Police");
   await app.capture("nearby-loading");
   await app.breakRequests("/places", "error");
   await app.press("Supermarket");
   await app.capture("nearby-error");
-  await page.context().setOffline(true);
-  await app.press("Gas station");
-  await app.capture("nearby-offline");
 });
 
 test("Nearby without a position, and the console's locations", async ({ app, page, staffConsole }) => {
-  await page.context().grantPermissions([]);
   await page.context().clearPermissions();
   await app.open();
   await app.press("Nearby");

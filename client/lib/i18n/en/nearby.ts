@@ -32,6 +32,7 @@ export const nearby = {
   resultCount_other: "{{count}} places, nearest first",
   aboutDistance: "about {{distance}}",
   offline: "You're offline. Showing saved places.",
+  offlineUnsaved: "You're offline, and no places are saved for this search.",
   refreshFailed: "Couldn't refresh. Showing saved places.",
   searchInMapApp: "Search in your map app",
   mapAppFailed: "No map app opened. Check that one is installed.",

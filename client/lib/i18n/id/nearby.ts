@@ -34,6 +34,7 @@ export const nearby: typeof en = {
   resultCount_other: "{{count}} tempat terdekat",
   aboutDistance: "sekitar {{distance}}",
   offline: "Anda sedang offline. Menampilkan tempat yang tersimpan.",
+  offlineUnsaved: "Anda sedang offline, dan belum ada hasil tersimpan untuk pencarian ini.",
   refreshFailed: "Gagal memperbarui. Menampilkan tempat yang tersimpan.",
   searchInMapApp: "Cari di aplikasi peta",
   mapAppFailed: "Aplikasi peta tidak terbuka. Pastikan sudah terpasang.",
