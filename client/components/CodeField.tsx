@@ -2,12 +2,13 @@ import { useState, type ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { fonts, spacing, typography } from "@/constants/theme";
+import { fonts, sizes, spacing, typography } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
 import { useToast } from "@/hooks/useToast";
 import type { AccountFieldProps } from "./AccountFields";
+import { AppText } from "./AppText";
 import { Button } from "./Button";
-import { Stack } from "./Stack";
+import { Inline, Stack } from "./Stack";
 import { TextField } from "./TextField";
 
 const CODE_LENGTH = 6;
@@ -33,15 +34,22 @@ function ResendButton({ resend, onSent }: { resend: CodeResend; onSent(): void }
   }
 
   return (
-    <Button
-      label={remainingSeconds > 0 ? t("code.resendIn", { seconds: remainingSeconds }) : t("code.resend")}
-      variant="plain"
-      isCompact
-      isBusy={resend.isPending}
-      isDisabled={remainingSeconds > 0}
-      style={styles.resend}
-      onPress={() => resend.send({ onSuccess: confirmResend })}
-    />
+    <Inline justify="flex-end" style={styles.resendRow}>
+      {remainingSeconds > 0 ? (
+        <AppText variant="small" tone="neutral" style={styles.resend}>
+          {t("code.resendIn", { seconds: remainingSeconds })}
+        </AppText>
+      ) : (
+        <Button
+          label={t("code.resend")}
+          variant="plain"
+          isCompact
+          isBusy={resend.isPending}
+          style={styles.resend}
+          onPress={() => resend.send({ onSuccess: confirmResend })}
+        />
+      )}
+    </Inline>
   );
 }
 
@@ -103,5 +111,6 @@ const styles = StyleSheet.create({
     letterSpacing: spacing.md,
     textAlign: "center",
   },
-  resend: { alignSelf: "flex-end", paddingHorizontal: spacing.xs },
+  resendRow: { minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
+  resend: { flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { startReportAtScene, describeIncident } from "./support/claimWizard";
 import { createPhone, fillField, launchApp, pressControl, setUpServer } from "./support/harness";
 
 const server = setUpServer();
@@ -71,6 +72,18 @@ describe("vehicles", () => {
     );
   });
 
+  it("offers to export a vehicle's expenses before deleting it", async () => {
+    const driver = await server.call("createPolicyholder");
+    await server.call("createExpense", { userId: driver.id, vehicleId: driver.vehicle.id });
+    const phone = await openFromMore(driver, /^Vehicles/);
+    await pressControl("Edit Toyota Avanza");
+    await pressControl("Delete vehicle");
+
+    await pressControl("Export the expense first");
+
+    await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
+  });
+
   it("deletes a vehicle after a confirmation", async () => {
     await openFromMore(await server.call("createPolicyholder"), /^Vehicles/);
     await pressControl("Edit Toyota Avanza");
@@ -135,6 +148,14 @@ describe("settings", () => {
     await waitFor(async () => expect(await fetchJson("/me", driver)).toMatchObject({ language: "id" }));
   });
 
+  it("leads to the reminders, where their notices are chosen", async () => {
+    await openFromMore(await server.call("createDriver"), /^Settings/);
+
+    await pressControl(/^Reminders, Turned on or off/);
+
+    expect(await screen.findByText("Never miss a renewal")).toBeOnTheScreen();
+  });
+
   it("sends feedback to staff", async () => {
     await openFromMore(await server.call("createDriver"), /^Settings/);
     await pressControl(/^Send feedback/);
@@ -160,6 +181,40 @@ describe("sign-out", () => {
 
     expect(await screen.findByText("Forgot password?")).toBeOnTheScreen();
     await waitFor(async () => expect(await fetchJson("/me", driver)).toMatchObject({ status: 401 }));
+  });
+
+  async function openSignOutSheet() {
+    await pressControl(/^More/);
+    await pressControl(/^Settings/);
+    await pressControl("Sign out");
+  }
+
+  it("warns about an expense that has not synced", async () => {
+    const phone = createPhone(server, await server.call("createPolicyholder"));
+    await launchApp(phone);
+    await screen.findByText("Toyota Avanza");
+    phone.setOnline(false);
+    await pressControl("Add fuel");
+    await fillField("Amount", "150000");
+    await pressControl("Save");
+
+    await openSignOutSheet();
+
+    expect(await screen.findByText("1 expense or reminder")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Sign out anyway")).toBeOnTheScreen();
+  });
+
+  it("warns about a claim report that was not sent", async () => {
+    const phone = createPhone(server, await server.call("createPolicyholder"));
+    await launchApp(phone);
+    await startReportAtScene();
+    await describeIncident();
+    await waitFor(() => expect([...phone.storage.entries.values()].join()).toContain("red light"));
+    await launchApp(phone);
+
+    await openSignOutSheet();
+
+    expect(await screen.findByText("1 claim report")).toBeOnTheScreen();
   });
 });
 

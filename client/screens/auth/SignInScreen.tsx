@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   // Above the keyboard, the thumb expects to submit, not to call the emergency line.
   return (
     <Screen gap="lg" footer={isKeyboardVisible ? submitButton : <CallAssistanceButton />}>
-      <WelcomeCard />
+      <WelcomeCard onLanguageChange={() => form.clearErrors()} />
       {endReason === "expired" && <Banner tone="warning" icon="lock" message={t("sessionExpired")} />}
       {endReason === "account_deleted" && <Banner tone="success" icon="check" message={t("accountDeleted")} />}
       <OfflineBanner message={t("offline")} />

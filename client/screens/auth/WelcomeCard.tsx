@@ -10,7 +10,11 @@ import { fixedColors, radii, sizes, spacing } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useFormat";
 import { useServices } from "@/hooks/useServices";
 
-function LanguageButton(): ReactElement {
+interface WelcomeCardProps {
+  onLanguageChange(): void;
+}
+
+function LanguageButton({ onLanguageChange }: WelcomeCardProps): ReactElement {
   const { t } = useTranslation("settings");
   const { preferenceStore } = useServices();
   const otherLanguage = useLanguage() === "en" ? "id" : "en";
@@ -18,7 +22,10 @@ function LanguageButton(): ReactElement {
     <Touchable
       label={t(`language.${otherLanguage}`)}
       style={styles.languageButton}
-      onPress={() => preferenceStore.setState({ language: otherLanguage })}
+      onPress={() => {
+        preferenceStore.setState({ language: otherLanguage });
+        onLanguageChange();
+      }}
     >
       <Icon name="globe" size={16} color={fixedColors.summaryLabel} />
       <SummaryTitle variant="smallStrong">{otherLanguage.toUpperCase()}</SummaryTitle>
@@ -26,7 +33,7 @@ function LanguageButton(): ReactElement {
   );
 }
 
-export function WelcomeCard(): ReactElement {
+export function WelcomeCard({ onLanguageChange }: WelcomeCardProps): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
   return (
     <SummaryCard style={styles.card}>
@@ -37,7 +44,7 @@ export function WelcomeCard(): ReactElement {
             {t("common:appName")}
           </SummaryTitle>
         </Inline>
-        <LanguageButton />
+        <LanguageButton onLanguageChange={onLanguageChange} />
       </Inline>
       <Inline gap="md" align="flex-end">
         <Stack isFlexible>

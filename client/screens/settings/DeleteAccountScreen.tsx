@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { ExportExpensesButton } from "@/components/ExportExpensesButton";
 import { Row, RowGroup } from "@/components/Row";
 import { Screen } from "@/components/Screen";
 import { Stack } from "@/components/Stack";
@@ -42,6 +43,7 @@ export function DeleteAccountScreen(): ReactElement {
           />
         ))}
       </RowGroup>
+      <ExportExpensesButton />
       {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
     </Screen>
   );

@@ -1,8 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { NotificationPermissionBanner } from "@/components/Banner";
 import { Section } from "@/components/Card";
-import { RowGroup, SwitchRow } from "@/components/Row";
+import { Row, RowGroup, SwitchRow } from "@/components/Row";
 import { QueryContent } from "@/components/States";
 import { useProfile, useUpdateProfile, type Profile } from "@/hooks/queries/profile";
 
@@ -36,6 +37,7 @@ function AlertToggle({
 
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation("settings");
+  const navigation = useNavigation();
   return (
     <Section title={t("notifications.title")}>
       <NotificationPermissionBanner message={t("notifications.blocked")} />
@@ -45,6 +47,13 @@ export function NotificationSection(): ReactElement {
             {ALERT_TOGGLES.map((toggle) => (
               <AlertToggle key={toggle.name} profile={profile} {...toggle} />
             ))}
+            <Row
+              icon="bell"
+              tone="success"
+              title={t("notifications.reminders.title")}
+              detail={t("notifications.reminders.detail")}
+              onPress={() => navigation.navigate("Tabs", { screen: "Reminders" }, { pop: true })}
+            />
           </RowGroup>
         )}
       </QueryContent>

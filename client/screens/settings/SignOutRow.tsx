@@ -4,12 +4,13 @@ import { Row, RowGroup } from "@/components/Row";
 import { ConfirmSheet } from "@/components/Sheet";
 import { useSignOut } from "@/hooks/queries/auth";
 import { useUnsyncedCount } from "@/hooks/useSyncedRecords";
+import { useUnsentClaimCount } from "@/hooks/useUnsentClaimCount";
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation("settings");
   const signOut = useSignOut();
   const unsyncedCount = useUnsyncedCount();
-  const unsentClaimCount = 0;
+  const unsentClaimCount = useUnsentClaimCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasUnsentData = unsyncedCount + unsentClaimCount > 0;
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { useLeaveForm } from "@/components/DiscardGuard";
+import { ExportExpensesButton } from "@/components/ExportExpensesButton";
 import { ConfirmSheet } from "@/components/Sheet";
 import { getVehicleName } from "@/components/VehicleSheet";
 import { useDeleteVehicle, type Vehicle } from "@/hooks/queries/vehicles";
@@ -32,7 +33,9 @@ export function DeleteVehicleButton({ vehicle }: { vehicle: Vehicle }): ReactEle
         isBusy={deleteVehicle.isPending}
         onConfirm={() => deleteVehicle.mutate(undefined, { onSuccess: finishDeletion })}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <ExportExpensesButton vehicleId={vehicle.id} />
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,32 +1,31 @@
 import type { ReactElement } from "react";
-import { useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormTextField } from "@/components/TextField";
 import { useNow } from "@/hooks/useNow";
 import { parseOdometer } from "@/lib/domain/numberInput";
-import { suggestMakes, suggestModels } from "@/lib/domain/vehicleCatalog";
-import { SuggestionChips } from "./SuggestionChips";
+import { SuggestionChips, type SuggestedFieldName } from "./SuggestionChips";
+import type { VehicleForm } from "./useVehicleForm";
 
 const MIN_YEAR = 1900;
 
-export type VehicleFormValues = Record<"plate" | "make" | "model" | "year" | "odometerKm", string>;
+interface VehicleFieldsProps {
+  form: VehicleForm;
+  /** The field whose suggestions the screen shows above the keyboard. */
+  pinnedName: SuggestedFieldName | null;
+  onFocusChange(name: SuggestedFieldName | null): void;
+}
 
-export function VehicleFields({ form }: { form: UseFormReturn<VehicleFormValues> }): ReactElement {
+export function VehicleFields({ form, pinnedName, onFocusChange }: VehicleFieldsProps): ReactElement {
   const { t } = useTranslation(["vehicles", "common"]);
   const { control } = form;
-  const [make, model] = useWatch({ control, name: ["make", "model"] });
   const maxYear = useNow().getFullYear() + 1;
   const nameProps = {
     control,
     rules: { required: t("common:errors.required") },
     autoCapitalize: "words",
     autoCorrect: false,
+    onBlur: () => onFocusChange(null),
   } as const;
-
-  function applySuggestion(name: "make" | "model", suggestion: string): void {
-    form.setValue(name, suggestion, { shouldDirty: true, shouldValidate: true });
-    form.setFocus(name === "make" ? "model" : "year");
-  }
 
   function validateYear(text: string): true | string {
     const isInRange = /^\d{4}$/.test(text) && Number(text) >= MIN_YEAR && Number(text) <= maxYear;
@@ -51,16 +50,18 @@ export function VehicleFields({ form }: { form: UseFormReturn<VehicleFormValues>
         label={t("form.make")}
         placeholder={t("form.makePlaceholder")}
         maxLength={40}
+        onFocus={() => onFocusChange("make")}
       />
-      <SuggestionChips suggestions={suggestMakes(make)} onSelect={(name) => applySuggestion("make", name)} />
+      {pinnedName !== "make" && <SuggestionChips form={form} name="make" />}
       <FormTextField
         {...nameProps}
         name="model"
         label={t("form.model")}
         placeholder={t("form.modelPlaceholder")}
         maxLength={60}
+        onFocus={() => onFocusChange("model")}
       />
-      <SuggestionChips suggestions={suggestModels(make, model)} onSelect={(name) => applySuggestion("model", name)} />
+      {pinnedName !== "model" && <SuggestionChips form={form} name="model" />}
       <FormTextField
         control={control}
         name="year"

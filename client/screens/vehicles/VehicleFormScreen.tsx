@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { useForm, useFormState } from "react-hook-form";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardGuard, useLeaveForm } from "@/components/DiscardGuard";
@@ -8,34 +9,29 @@ import { Screen } from "@/components/Screen";
 import { getVehicleName } from "@/components/VehicleSheet";
 import { useSaveVehicle, useVehicles, type Vehicle } from "@/hooks/queries/vehicles";
 import { useFieldErrorHandler } from "@/hooks/useErrorText";
-import { useFormat } from "@/hooks/useFormat";
 import { useToast } from "@/hooks/useToast";
 import { parseOdometer } from "@/lib/domain/numberInput";
 import { playSuccessHaptic } from "@/lib/haptics";
 import type { ScreenProps } from "@/navigation/types";
 import { DeleteVehicleButton } from "./DeleteVehicleButton";
-import { VehicleFields, type VehicleFormValues } from "./VehicleFields";
+import { SuggestionChips, type SuggestedFieldName } from "./SuggestionChips";
+import { useVehicleForm } from "./useVehicleForm";
+import { VehicleFields } from "./VehicleFields";
 
 export function VehicleFormScreen({ route }: ScreenProps<"VehicleForm">): ReactElement {
   const { t } = useTranslation(["vehicles", "common"]);
-  const { formatNumber } = useFormat();
   const showToast = useToast();
   const leaveForm = useLeaveForm();
   const { data: vehicles } = useVehicles();
   // Held in state, so that the screen keeps its content while it closes after a deletion.
   const [vehicle] = useState(() => vehicles?.find(({ id }) => id === route.params?.vehicleId));
   const saveVehicle = useSaveVehicle(vehicle?.id);
-  const form = useForm<VehicleFormValues>({
-    defaultValues: {
-      plate: vehicle?.plate ?? "",
-      make: vehicle?.make ?? "",
-      model: vehicle?.model ?? "",
-      year: String(vehicle?.year ?? ""),
-      odometerKm: vehicle?.odometerKm ? formatNumber(vehicle.odometerKm) : "",
-    },
-  });
+  const form = useVehicleForm(vehicle);
   const { isDirty } = useFormState({ control: form.control });
   const onError = useFieldErrorHandler(form);
+  const [focusedName, setFocusedName] = useState<SuggestedFieldName | null>(null);
+  // The keyboard would cover suggestions that stayed under their field.
+  const pinnedName = useKeyboardState(({ isVisible }) => isVisible) ? focusedName : null;
 
   function finishSave(savedVehicle: Vehicle): void {
     playSuccessHaptic();
@@ -54,10 +50,15 @@ export function VehicleFormScreen({ route }: ScreenProps<"VehicleForm">): ReactE
     <Screen
       title={vehicle ? t("form.editTitle") : t("common:vehicles.add")}
       gap="lg"
-      footer={<Button label={t("common:save")} isBusy={saveVehicle.isPending} onPress={submitForm} />}
+      footer={
+        <>
+          {pinnedName && <SuggestionChips form={form} name={pinnedName} />}
+          <Button label={t("common:save")} isBusy={saveVehicle.isPending} onPress={submitForm} />
+        </>
+      }
     >
       <OfflineBanner message={t("form.offline")} />
-      <VehicleFields form={form} />
+      <VehicleFields form={form} pinnedName={pinnedName} onFocusChange={setFocusedName} />
       {vehicle && <DeleteVehicleButton vehicle={vehicle} />}
       <DiscardGuard isDirty={isDirty} />
     </Screen>

@@ -93,6 +93,20 @@ test("Settings", async ({ app, page }) => {
   await app.capture("settings-delete-code");
 });
 
+test("Signing out with unsynced records", async ({ app, page }) => {
+  await app.open();
+  await page.getByText("Toyota Avanza").waitFor();
+  await page.context().setOffline(true);
+  await app.press("Add fuel");
+  await app.fill("Amount", "150000");
+  await app.press("Save");
+  await app.press("More");
+  await app.press(/^Settings/);
+  await app.capture("settings-offline");
+  await app.press("Sign out");
+  await app.capture("settings-sign-out-unsynced");
+});
+
 test("Feedback in the console", async ({ staffConsole, page }) => {
   await staffConsole.open("/feedback");
   await page.getByText("Derek datang cepat").waitFor();

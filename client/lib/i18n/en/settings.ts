@@ -18,10 +18,11 @@ export const settings = {
   notifications: {
     title: "Notifications",
     blocked: "Notifications are off for Kemudi on this phone.",
-    isClaimAlertEnabled: { title: "Claims", detail: "Progress and messages, also by e-mail" },
+    isClaimAlertEnabled: { title: "Claims", detail: "Updates here and by e-mail" },
     isRoadsideAlertEnabled: { title: "Roadside help", detail: "Your unit and its arrival" },
     isQuoteAlertEnabled: { title: "Quotes", detail: "When an offer is ready" },
     isInboxAlertEnabled: { title: "Inbox", detail: "Information and promotions" },
+    reminders: { title: "Reminders", detail: "Turned on or off in each reminder" },
   },
   language: { title: "Language", system: "Automatic", en: "English", id: "Indonesia" },
   theme: { title: "Theme", system: "Automatic", light: "Light", dark: "Dark" },
@@ -43,7 +44,7 @@ export const settings = {
     message: "Reminders and notifications stop on this phone until you sign in again.",
     unsentTitle: "Not everything is sent yet",
     unsentMessage:
-      "These stay on this phone only, and are sent when you sign in here again. They're lost if you remove the app.",
+      "These are only on this phone. They wait here for your next sign-in, and are lost if you remove the app.",
     unsyncedRecords_one: "{{count}} expense or reminder",
     unsyncedRecords_other: "{{count}} expenses or reminders",
     unsentClaims_one: "{{count}} claim report",

@@ -3,7 +3,7 @@ import type { vehicles as en } from "../en/vehicles";
 export const vehicles: typeof en = {
   title: "Kendaraan",
   active: "Kendaraan aktif",
-  activeNote: "Beranda dan Biaya menampilkan kendaraan aktif.",
+  activeNote: "Tampil di Beranda dan Biaya.",
   others: "Kendaraan lain",
   makeActive: "Jadikan aktif",
   editVehicle: "Ubah {{vehicle}}",
