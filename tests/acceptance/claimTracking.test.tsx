@@ -5,12 +5,14 @@ import {
   fillField,
   launchApp,
   pressControl,
+  setTime,
   setUpServer,
   waitForCachedText,
   waitForPushSubscription,
 } from "./support/harness";
 
 const server = setUpServer();
+const HOUR_MS = 3_600_000;
 const MARKUP = `<script>alert("hi")</script> 'quoted'`;
 
 /** Launches the app for a driver who has one claim. `callConsole` calls a staff route of that claim. */
@@ -85,6 +87,32 @@ describe("status", () => {
     await pressControl(new RegExp(`^${claim.claimNumber}`));
 
     expect(await screen.findByText(claim.description)).toBeOnTheScreen();
+  });
+});
+
+describe("survey", () => {
+  it("is moved from the detail", async () => {
+    const slot = await server.call("createSurveySlot", { capacity: 1 });
+    await server.call("createSurveySlot", { locationId: slot.locationId, daysAhead: 5 });
+    await launchWithClaim({ surveySlotId: slot.id });
+    await pressControl(/^Your survey is booked/);
+
+    await pressControl(/^Change the time/);
+    await pressControl(/^10:00 WIB/);
+    await pressControl(/^Book .*10:00 WIB/);
+
+    expect(await screen.findByLabelText(/^Survey moved, current step/)).toBeOnTheScreen();
+  });
+
+  it("leads to the thread once it is too close to move", async () => {
+    const slot = await server.call("createSurveySlot");
+    await setTime(server, new Date(Date.parse(slot.start) - 23 * HOUR_MS));
+    await launchWithClaim({ surveySlotId: slot.id });
+
+    await pressControl(/^Your survey is booked/);
+
+    expect(await screen.findByText("Need another time?")).toBeOnTheScreen();
+    expect(screen.queryByText("Change the time")).toBeNull();
   });
 });
 

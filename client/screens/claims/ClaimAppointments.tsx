@@ -1,22 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/AppText";
+import { Platform } from "react-native";
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/Button";
 import { CallAction } from "@/components/CallButton";
 import { Row, RowGroup } from "@/components/Row";
 import type { ClaimDetail } from "@/hooks/queries/claims";
 import { useFormat } from "@/hooks/useFormat";
+import { useAdapters } from "@/hooks/useServices";
+import { useToast } from "@/hooks/useToast";
 import type { Schemas } from "@/lib/api/types";
+import { buildDirectionsUrl } from "@/lib/domain/mapLinks";
 
 type InsurerLocation = Schemas["InsurerLocation"];
 
-function Address({ location }: { location: InsurerLocation }): ReactElement {
+function DirectionsRow({ location }: { location: InsurerLocation }): ReactElement {
+  const { t } = useTranslation(["claims", "nearby"]);
+  const { system } = useAdapters();
+  const showToast = useToast();
+
+  function openDirections(): void {
+    system
+      .openUrl(buildDirectionsUrl(Platform.OS, location))
+      .catch(() => showToast({ message: t("nearby:mapAppFailed"), isError: true }));
+  }
+
   return (
-    <AppText variant="caption" tone="neutral" selectable>
-      {location.address}
-    </AppText>
+    <Row icon="navigation" tone="success" title={t("directions")} detail={location.address} onPress={openDirections} />
   );
 }
 
@@ -43,11 +54,9 @@ function WorkshopRow({ claim, workshop }: { claim: ClaimDetail; workshop: Insure
       icon="tool"
       tone="warning"
       title={workshop.name}
-      detail={claim.status === "in_repair" ? estimateText : undefined}
+      detail={claim.status === "in_repair" ? estimateText : t("repair.finished")}
       trailing={<CallLocationButton location={workshop} />}
-    >
-      <Address location={workshop} />
-    </Row>
+    />
   );
 }
 
@@ -75,9 +84,7 @@ function SurveyRow({
           isDone && <Badge label={t("common:done")} tone="success" />
         )
       }
-    >
-      {isScheduled && <Address location={location} />}
-    </Row>
+    />
   );
 }
 
@@ -100,7 +107,9 @@ export function ClaimAppointments({ claim }: { claim: ClaimDetail }): ReactEleme
         />
       )}
       {workshop && <WorkshopRow claim={claim} workshop={workshop} />}
+      {workshop && claim.status !== "closed" && <DirectionsRow location={workshop} />}
       {survey && <SurveyRow claim={claim} survey={survey} />}
+      {survey && claim.status === "survey_scheduled" && <DirectionsRow location={survey.location} />}
       {rescheduleDeadline && canBookSurvey && (
         <Row
           icon="clock"

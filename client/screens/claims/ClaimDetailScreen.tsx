@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CountBadge } from "@/components/Badge";
 import { Banner, NotificationPermissionBanner, OfflineBanner } from "@/components/Banner";
 import { IconButton } from "@/components/Button";
+import { SectionLabel } from "@/components/Card";
 import { Screen } from "@/components/Screen";
 import { QueryContent, Skeleton } from "@/components/States";
 import { useClaim, type ClaimDetail } from "@/hooks/queries/claims";
@@ -34,7 +35,12 @@ function ClaimSections({ claim }: { claim: ClaimDetail }): ReactElement {
     <>
       <ClaimStatusCard claim={claim} />
       <OfflineBanner />
-      {areDocumentsDue && <DocumentChecklist claim={claim} />}
+      {areDocumentsDue && (
+        <>
+          <DocumentChecklist claim={claim} />
+          <SectionLabel title={t("details")} />
+        </>
+      )}
       <ClaimAppointments claim={claim} />
       {claim.events.some(({ status }) => status === "repair_done") && (
         <Banner tone="neutral" message={t("repair.terms")} />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
-import { Badge } from "@/components/Badge";
+import { Badge, PlateBadge } from "@/components/Badge";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -30,15 +30,18 @@ function ClaimCard({ claim }: { claim: ClaimSummary }): ReactElement {
       onPress={() => navigation.navigate("ClaimDetail", { claimId: claim.id })}
     >
       <Card>
+        <Inline justify="space-between" isWrapping>
+          <AppText variant="overline" tone="neutral">
+            {claim.claimNumber}
+          </AppText>
+          <PlateBadge plate={claim.plate} />
+        </Inline>
         <Inline gap="md">
           <IconTile name={icon} tone={tone} size={44} />
           <Stack isFlexible>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="caption" tone="neutral">
               {incidentText}
-            </AppText>
-            <AppText variant="caption" tone="neutral">
-              {claim.claimNumber} · {claim.plate}
             </AppText>
           </Stack>
           <Icon name="chevron-right" size={18} tone="neutral" />
@@ -60,8 +63,8 @@ function ClaimListSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack gap="md" accessible role="progressbar" aria-label={t("loading")}>
-      <SkeletonBlock height={144} radius={radii.card} />
-      <SkeletonBlock height={90} radius={radii.card} />
+      <SkeletonBlock height={180} radius={radii.card} />
+      <SkeletonBlock height={112} radius={radii.card} />
     </Stack>
   );
 }

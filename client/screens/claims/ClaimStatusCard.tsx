@@ -47,7 +47,7 @@ export function ClaimStatusCard({ claim }: { claim: ClaimDetail }): ReactElement
     <SummaryCard>
       <Inline justify="space-between" isWrapping>
         <SummaryLabel>{incidentText}</SummaryLabel>
-        {claim.viaApp && <Badge label={t("priority")} icon="zap" color={fixedColors.summaryHighlight} />}
+        {claim.viaApp && actorLabel && <Badge label={t("priority")} icon="zap" color={fixedColors.summaryHighlight} />}
       </Inline>
       <Stack gap="xs" aria-live="polite">
         {actorLabel && (

@@ -39,11 +39,13 @@ export function useClaimHeadline(claim: ClaimSummary): ClaimHeadline {
   // A newer server can name an action that this version does not know.
   const nextAction = claim.nextAction in APPEARANCES ? claim.nextAction : "decide_claim";
 
+  const isTheftSurvey = nextAction === "attend_survey" && claim.type === "theft";
+
   function getScheduleText(): string | null {
-    if (nextAction === "attend_survey" && survey) {
-      return formatDateTime(survey.start, "weekday", survey.location.timeZone);
+    if (claim.status === "survey_scheduled" && nextAction !== "record_survey" && survey) {
+      return t("survey.scheduled", { time: formatDateTime(survey.start, "weekday", survey.location.timeZone) });
     }
-    if (nextAction === "finish_repair" && repairEta) {
+    if (claim.status === "in_repair" && repairEta) {
       return t("repair.readyAround", { date: formatDate(repairEta, "short") });
     }
     return null;
@@ -52,7 +54,7 @@ export function useClaimHeadline(claim: ClaimSummary): ClaimHeadline {
   return {
     ...APPEARANCES[nextAction],
     title: t(`nextActions.${nextAction}.title`),
-    message: t(`nextActions.${nextAction}.message`),
+    message: t(isTheftSurvey ? "survey.theftMessage" : `nextActions.${nextAction}.message`),
     actorLabel: nextActor === "none" || claim.status === "rejected" ? null : t(`actors.${nextActor}`),
     incidentText: `${t(`types.${claim.type}`)} · ${formatDate(claim.incidentDate, nextActor === "none" ? "full" : "short")}`,
     scheduleText: getScheduleText(),

@@ -8,6 +8,8 @@ export const claims = {
   title: "Claim",
   priority: "Priority",
   progress: "Progress",
+  details: "Details",
+  directions: "Directions",
   notificationsOff: "Turn on notifications to hear as soon as your claim moves.",
   types: { collision: "Collision", theft: "Theft", flood: "Flood", other: "Other damage" },
   actors: { driver: "Your turn", insurer: "Our turn", workshop: "With the workshop" },
@@ -24,7 +26,7 @@ export const claims = {
     send_documents: { title: "We need documents", message: "Photograph each one on the list below." },
     review_documents: {
       title: "We're checking your documents",
-      message: "Nothing to do for now. We'll tell you if we need another photo.",
+      message: "We'll tell you if we need another photo.",
     },
     decide_claim: {
       title: "We're reviewing your claim",
@@ -58,6 +60,8 @@ export const claims = {
   stepStates: { done: "done", current: "current step", rejected: "final decision", upcoming: "still to come" },
   survey: {
     title: "Survey at {{location}}",
+    scheduled: "Survey {{time}}",
+    theftMessage: "Bring your driver's license (SIM), the registration (STNK), the keys, and the car if you have it.",
     book: "Book a survey",
     reschedule: "Change the time",
     deadline: "Possible until {{time}}",
@@ -67,6 +71,7 @@ export const claims = {
   repair: {
     estimate: "Estimated finish {{date}}",
     readyAround: "Ready around {{date}}",
+    finished: "Repair finished",
     noEstimate: "No estimated finish yet",
     call: "Call {{name}}",
     terms: "Terms and conditions apply. Workshop tracking covers only our partner workshops.",

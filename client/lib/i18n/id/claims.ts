@@ -10,6 +10,8 @@ export const claims: typeof en = {
   title: "Klaim",
   priority: "Prioritas",
   progress: "Perkembangan",
+  details: "Rincian",
+  directions: "Petunjuk arah",
   notificationsOff: "Aktifkan notifikasi agar langsung tahu perkembangan klaim Anda.",
   types: { collision: "Tabrakan", theft: "Pencurian", flood: "Banjir", other: "Kerusakan lain" },
   actors: { driver: "Giliran Anda", insurer: "Kami proses", workshop: "Ditangani bengkel" },
@@ -26,7 +28,7 @@ export const claims: typeof en = {
     send_documents: { title: "Kami perlu dokumen", message: "Foto setiap dokumen pada daftar di bawah." },
     review_documents: {
       title: "Dokumen sedang diperiksa",
-      message: "Anda cukup menunggu. Kami kabari jika perlu foto ulang.",
+      message: "Kami kabari jika perlu foto ulang.",
     },
     decide_claim: { title: "Klaim sedang ditinjau", message: "Anda cukup menunggu. Kami kabari begitu ada keputusan." },
     arrange_repair: {
@@ -54,6 +56,8 @@ export const claims: typeof en = {
   stepStates: { done: "selesai", current: "tahap saat ini", rejected: "keputusan akhir", upcoming: "tahap berikutnya" },
   survey: {
     title: "Survei di {{location}}",
+    scheduled: "Survei {{time}}",
+    theftMessage: "Bawa SIM, STNK, kunci, dan mobilnya jika masih ada.",
     book: "Pilih jadwal survei",
     reschedule: "Ubah jadwal",
     deadline: "Bisa sampai {{time}}",
@@ -63,6 +67,7 @@ export const claims: typeof en = {
   repair: {
     estimate: "Perkiraan selesai {{date}}",
     readyAround: "Selesai sekitar {{date}}",
+    finished: "Perbaikan selesai",
     noEstimate: "Belum ada perkiraan selesai",
     call: "Telepon {{name}}",
     terms: "Syarat dan ketentuan berlaku. Pemantauan perbaikan hanya tersedia di bengkel rekanan kami.",
