@@ -4,7 +4,7 @@ import type { Database } from "../../db/database";
 /**
  * Builds a statement that reserves versions for each `(user_id, change_count)` row of `changeCounts`, and returns
  * `(user_id, version)` with the last one. Its row lock lasts until commit, so version order equals commit order and a
- * cursor never skips a write. The user's row is locked first, as in an account deletion, which rules out a deadlock.
+ * cursor never skips a write. The user's row is locked first, as deletions and notifications do, to keep one lock order.
  */
 export function buildVersionReservation(changeCounts: SQL): SQL {
   return sql`
@@ -12,7 +12,7 @@ export function buildVersionReservation(changeCounts: SQL): SQL {
     select users.id, counts.change_count
     from (${changeCounts}) as counts (user_id, change_count) join users on users.id = counts.user_id
     order by users.id
-    for key share of users
+    for no key update of users
     on conflict (user_id) do update set version = sync_versions.version + excluded.version
     returning user_id, version`;
 }
