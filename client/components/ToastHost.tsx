@@ -2,8 +2,9 @@ import { useEffect, useId, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { fixedColors, floatingShadow, radii, sizes, spacing } from "@/constants/theme";
+import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
+import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Inline } from "./Stack";
@@ -16,6 +17,7 @@ const HEADER_CLEARANCE = 52;
 /** Toasts appear under the header, where neither the keyboard nor a pinned button is. */
 export function ToastHost(): ReactElement | null {
   const { toastStore } = useServices();
+  const { colors } = useTheme();
   const hostId = useId();
   const toast = useStore(toastStore, (state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
   const insets = useSafeAreaInsets();
@@ -36,18 +38,23 @@ export function ToastHost(): ReactElement | null {
   }, [toastStore, toast]);
 
   if (!toast) return null;
+  const accentColor = toast.isError ? colors.danger : colors.primary;
   return (
     <View
       role="alert"
-      style={[styles.toast, { top: insets.top + HEADER_CLEARANCE, pointerEvents: toast.actions ? "auto" : "none" }]}
+      style={[
+        styles.toast,
+        {
+          top: insets.top + HEADER_CLEARANCE,
+          backgroundColor: colors.surface,
+          borderColor: accentColor,
+          pointerEvents: toast.actions ? "auto" : "none",
+        },
+      ]}
     >
       <Inline style={styles.message}>
-        <Icon
-          name={toast.isError ? "alert-circle" : "info"}
-          size={18}
-          color={toast.isError ? fixedColors.summaryHighlight : fixedColors.summaryLabel}
-        />
-        <AppText variant="small" color={fixedColors.white} style={styles.text}>
+        <Icon name={toast.isError ? "alert-circle" : "info"} size={18} color={accentColor} />
+        <AppText variant="small" style={styles.text}>
           {toast.message}
         </AppText>
       </Inline>
@@ -61,7 +68,7 @@ export function ToastHost(): ReactElement | null {
             onPress();
           }}
         >
-          <AppText variant="smallStrong" color={fixedColors.summaryLabel}>
+          <AppText variant="smallStrong" tone="primary">
             {label}
           </AppText>
         </Touchable>
@@ -83,8 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: fixedColors.summaryLabel,
-    backgroundColor: fixedColors.summaryGradient[0],
     ...floatingShadow,
   },
   message: { flexGrow: 1, flexBasis: 180, paddingVertical: spacing.md },

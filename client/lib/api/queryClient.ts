@@ -25,7 +25,10 @@ export function createQueryClient(reportError: (error: Error) => void): QueryCli
     hasErrorCode(error, "timeout") || (error instanceof ApiError && error.status >= 500);
 
   return new QueryClient({
-    queryCache: new QueryCache({ onError: (error) => isServerFailure(error) && reportError(error) }),
+    queryCache: new QueryCache({
+      // A query without data shows its error in place of its content.
+      onError: (error, { state }) => state.data !== undefined && isServerFailure(error) && reportError(error),
+    }),
     mutationCache: new MutationCache({
       onError: (error, _variables, _result, mutation) => mutation.meta?.isErrorHandled ?? reportError(error),
     }),

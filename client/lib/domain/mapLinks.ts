@@ -1,6 +1,6 @@
 import type { Coordinates } from "@/lib/adapters/types";
 
-interface Destination extends Coordinates {
+export interface Destination extends Coordinates {
   name: string;
   address: string | null;
   /** The map app then looks the destination up by name and address. */

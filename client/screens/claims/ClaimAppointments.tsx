@@ -1,33 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/Button";
 import { CallAction } from "@/components/CallButton";
 import { Row, RowGroup } from "@/components/Row";
 import type { ClaimDetail } from "@/hooks/queries/claims";
 import { useFormat } from "@/hooks/useFormat";
-import { useAdapters } from "@/hooks/useServices";
-import { useToast } from "@/hooks/useToast";
+import { useMapApp } from "@/hooks/useMapApp";
 import type { Schemas } from "@/lib/api/types";
-import { buildDirectionsUrl } from "@/lib/domain/mapLinks";
 
 type InsurerLocation = Schemas["InsurerLocation"];
 
 function DirectionsRow({ location }: { location: InsurerLocation }): ReactElement {
-  const { t } = useTranslation(["claims", "nearby"]);
-  const { system } = useAdapters();
-  const showToast = useToast();
-
-  function openDirections(): void {
-    system
-      .openUrl(buildDirectionsUrl(Platform.OS, location))
-      .catch(() => showToast({ message: t("nearby:mapAppFailed"), isError: true }));
-  }
-
+  const { t } = useTranslation("claims");
+  const { openDirections } = useMapApp();
   return (
-    <Row icon="navigation" tone="success" title={t("directions")} detail={location.address} onPress={openDirections} />
+    <Row
+      icon="navigation"
+      tone="success"
+      title={t("directions")}
+      detail={location.address}
+      onPress={() => openDirections(location)}
+    />
   );
 }
 

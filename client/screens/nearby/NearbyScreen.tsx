@@ -16,7 +16,7 @@ import { PlaceSheet } from "./PlaceSheet";
 import { PlacesMap } from "./PlacesMap";
 import { ResultsPanel } from "./ResultsPanel";
 import { SearchControls } from "./SearchControls";
-import { useMapApp } from "./useMapApp";
+import { useMapApp } from "@/hooks/useMapApp";
 import { useSearchOrigin } from "./useSearchOrigin";
 
 const PANEL_HEIGHT_RATIO = 0.36;

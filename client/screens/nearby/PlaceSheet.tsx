@@ -8,7 +8,7 @@ import { Sheet } from "@/components/Sheet";
 import type { Place } from "@/hooks/queries/places";
 import { CATEGORY_STYLES } from "./categories";
 import { useDistanceText } from "./useDistanceText";
-import { useMapApp } from "./useMapApp";
+import { useMapApp } from "@/hooks/useMapApp";
 
 interface PlaceSheetProps {
   place: Place;

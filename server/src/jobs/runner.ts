@@ -1,16 +1,19 @@
-import { Logger, parseCronItems, run, type Runner, type TaskList } from "graphile-worker";
+import { Logger, parseCronItems, run, type TaskList } from "graphile-worker";
+import { connectDatabase } from "../db/database";
 import type { Dependencies } from "../dependencies";
 import { jobs } from "../features";
 
 const JOB_CONCURRENCY = 4;
 
-export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
+export async function startJobRunner(dependencies: Dependencies): Promise<{ stop(): Promise<void> }> {
+  const { config, logger } = dependencies;
+  // A pool of its own, so that a queue of requests cannot delay the runner's polling.
+  const { pool } = await connectDatabase(config.DATABASE_URL, { poolSize: JOB_CONCURRENCY, logger });
   const taskList: TaskList = Object.fromEntries(
     jobs.map((job) => [job.name, (payload: unknown) => job.run(dependencies, payload)]),
   );
-  return run({
-    connectionString: dependencies.config.DATABASE_URL,
-    maxPoolSize: JOB_CONCURRENCY,
+  const runner = await run({
+    pgPool: pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     taskList,
@@ -20,7 +23,14 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
     logger: new Logger(() => (level, message) => {
       // Later lines hold a stack trace or query parameters.
       const [summary] = message.split("\n");
-      if (level === "error" || level === "warning") dependencies.logger.warn(summary);
+      if (level === "error" || level === "warning") logger.warn(summary);
     }),
   });
+
+  return {
+    async stop() {
+      await runner.stop();
+      await pool.end();
+    },
+  };
 }

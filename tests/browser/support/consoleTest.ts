@@ -4,8 +4,10 @@ import { startRemoteServer, type RemoteServer } from "../../support/remoteServer
 
 export { expect } from "@playwright/test";
 
+let staffCount = 0;
+
 export async function signInToConsole(page: Page, server: RemoteServer) {
-  const staff = await server.call("createStaff");
+  const staff = await server.call("createStaff", { email: `rina${++staffCount}@kemudi.test` });
   await page.context().addCookies([{ name: "kemudi_staff", value: staff.sessionToken, url: server.url }]);
   return staff;
 }

@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import type { Place } from "@/hooks/queries/places";
 import { useAdapters } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import type { Coordinates } from "@/lib/adapters/types";
-import { buildDirectionsUrl, buildMapSearchUrl } from "@/lib/domain/mapLinks";
+import { buildDirectionsUrl, buildMapSearchUrl, type Destination } from "@/lib/domain/mapLinks";
 
 interface MapApp {
-  openDirections(place: Place): void;
+  openDirections(destination: Destination): void;
   openSearch(text: string, center: Coordinates): void;
 }
 
@@ -21,7 +20,7 @@ export function useMapApp(): MapApp {
   }
 
   return {
-    openDirections: (place) => openUrl(buildDirectionsUrl(Platform.OS, place)),
+    openDirections: (destination) => openUrl(buildDirectionsUrl(Platform.OS, destination)),
     openSearch: (text, center) => openUrl(buildMapSearchUrl(Platform.OS, text, center)),
   };
 }
