@@ -62,7 +62,12 @@ export function ExpenseExportScreen({ navigation }: ScreenProps<"ExpenseExport">
           {expenses.length > 0 && <SummaryBody>{formatDateRange(expenses)}</SummaryBody>}
         </Stack>
       </SummaryCard>
-      <VehicleField label={t("export.vehicle")} emptyLabel={t("export.allVehicles")} value={vehicleId} onChange={setVehicleId} />
+      <VehicleField
+        label={t("export.vehicle")}
+        emptyLabel={t("export.allVehicles")}
+        value={vehicleId}
+        onChange={setVehicleId}
+      />
       <Field label={t("export.numberFormat")} hint={t("export.numberFormatHint")}>
         <ChoiceChips<DecimalSeparator>
           choices={[

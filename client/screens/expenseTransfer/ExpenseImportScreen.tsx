@@ -43,7 +43,12 @@ export function ExpenseImportScreen({ navigation }: ScreenProps<"ExpenseImport">
         <Screen title={t("start.title")}>
           <SummaryCard>
             <SummaryTitle>{t("saving.title")}</SummaryTitle>
-            <ProgressSegments label={t("saving.title")} segmentCount={1} progress={step.savedCount / step.totalCount} isOnSummary />
+            <ProgressSegments
+              label={t("saving.title")}
+              segmentCount={1}
+              progress={step.savedCount / step.totalCount}
+              isOnSummary
+            />
             <SummaryBody>
               {t("saving.progress", { completed: formatNumber(step.savedCount), total: formatNumber(step.totalCount) })}
             </SummaryBody>

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button, IconButton } from "@/components/Button";
 import { Section, SectionLabel } from "@/components/Card";
@@ -67,7 +68,9 @@ export function ImportPreview({ step, flow }: { step: PreviewStep; flow: ImportF
     <>
       <ImportSummary step={step} plan={plan} />
       {!hasPulled && <Banner tone="warning" icon="cloud-off" message={t("preview.notSyncedYet")} />}
-      {step.text.includes(REPLACEMENT_CHARACTER) && <Banner tone="warning" message={t("preview.unreadableCharacters")} />}
+      {step.text.includes(REPLACEMENT_CHARACTER) && (
+        <Banner tone="warning" message={t("preview.unreadableCharacters")} />
+      )}
       <ImportQuestions
         questions={file.questions}
         answers={step.answers}
@@ -117,11 +120,22 @@ export function ImportPreview({ step, flow }: { step: PreviewStep; flow: ImportF
       )}
       placeholder={plan ? <Banner tone="success" icon="check-circle" message={t("preview.allRead")} /> : <></>}
       footer={
-        <Button
-          label={newExpenses.length > 0 ? t("preview.confirm", getCountValues(newExpenses.length)) : t("preview.confirmDisabled")}
-          isDisabled={newExpenses.length === 0}
-          onPress={() => flow.saveExpenses(newExpenses)}
-        />
+        <>
+          {needsCurrency && newExpenses.length > 0 && (
+            <AppText variant="caption" tone="neutral" isCentered>
+              {t("preview.confirmCurrency", { currency: step.currency })}
+            </AppText>
+          )}
+          <Button
+            label={
+              newExpenses.length > 0
+                ? t("preview.confirm", getCountValues(newExpenses.length))
+                : t("preview.confirmDisabled")
+            }
+            isDisabled={newExpenses.length === 0}
+            onPress={() => flow.saveExpenses(newExpenses)}
+          />
+        </>
       }
     />
   );

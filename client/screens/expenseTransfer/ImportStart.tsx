@@ -23,7 +23,12 @@ export function ImportStart({ isReading, onChooseFile }: { isReading: boolean; o
     <Screen
       title={t("start.title")}
       footer={
-        <Button label={t(isReading ? "start.reading" : "start.choose")} icon="folder" isBusy={isReading} onPress={onChooseFile} />
+        <Button
+          label={t(isReading ? "start.reading" : "start.choose")}
+          icon="folder"
+          isBusy={isReading}
+          onPress={onChooseFile}
+        />
       }
     >
       <SummaryCard>

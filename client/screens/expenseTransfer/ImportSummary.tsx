@@ -9,7 +9,13 @@ import type { PreviewStep } from "./useImportFlow";
 import { useTransferText } from "./useTransferText";
 
 /** `plan` is null until the file's questions are answered. */
-export function ImportSummary({ step: { file, fileName }, plan }: { step: PreviewStep; plan: ImportPlan | null }): ReactElement {
+export function ImportSummary({
+  step: { file, fileName },
+  plan,
+}: {
+  step: PreviewStep;
+  plan: ImportPlan | null;
+}): ReactElement {
   const { t } = useTranslation("expenseTransfer");
   const { formatEconomy } = useExpenseFormat();
   const { formatMoney, formatNumber } = useFormat();

@@ -90,12 +90,16 @@ export function useImportFlow(): ImportFlow {
 
   async function chooseFile(): Promise<void> {
     setStep({ name: "reading" });
-    const nextStep = await readPickedFile(documents).catch((): RefusedStep => ({ name: "refused", reason: "unreadable" }));
+    const nextStep = await readPickedFile(documents).catch((): RefusedStep => ({
+      name: "refused",
+      reason: "unreadable",
+    }));
     setStep(nextStep ?? step);
   }
 
   async function saveExpenses(expenses: VehicleExpense[]): Promise<void> {
-    const showProgress = (savedCount: number): void => setStep({ name: "saving", savedCount, totalCount: expenses.length });
+    const showProgress = (savedCount: number): void =>
+      setStep({ name: "saving", savedCount, totalCount: expenses.length });
     showProgress(0);
     const records = createRecords(expenses);
     // After a failure, the preview lists the saved rows as duplicates and offers the rest.

@@ -4,7 +4,6 @@ import { Badge } from "@/components/Badge";
 import { NotificationPermissionBanner } from "@/components/Banner";
 import { Button, IconButton } from "@/components/Button";
 import { Section } from "@/components/Card";
-import { DatePicker } from "@/components/DateField";
 import { Row, RowGroup } from "@/components/Row";
 import { Screen } from "@/components/Screen";
 import { Inline, Stack } from "@/components/Stack";
@@ -17,8 +16,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useReminders, useSyncState } from "@/hooks/useSyncedRecords";
 import { useToast } from "@/hooks/useToast";
-import type { Reminder } from "@/lib/domain/reminder";
-import { chooseDueDate } from "@/lib/domain/reminderRenewal";
+import { NOTICE_DAY_CHOICES, type Reminder } from "@/lib/domain/reminder";
 import { getUrgency, type Urgency } from "@/lib/domain/reminderSchedule";
 import { suggestPlateReplacement } from "@/lib/domain/reminderSuggestions";
 import type { ScreenProps } from "@/navigation/types";
@@ -54,7 +52,7 @@ function ReminderHeadline({ reminder, now }: { reminder: Reminder; now: Date }):
 }
 
 export function ReminderDetailScreen({ route, navigation }: ScreenProps<"ReminderDetail">): ReactElement {
-  const { reminderId, isDatePickerOpen } = route.params;
+  const { reminderId } = route.params;
   const { t } = useTranslation(["reminders", "common"]);
   const now = useNow();
   const showToast = useToast();
@@ -70,7 +68,8 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
   const { policyId } = reminder;
   const vehicle = vehicles?.find(({ id }) => id === reminder.vehicleId);
   const plateSuggestion = suggestPlateReplacement(reminders, reminder);
-  const noticeTexts = [...reminder.noticeDays].sort((left, right) => right - left).map((count) => t("notices.days", { count }));
+  const noticeDays = NOTICE_DAY_CHOICES.filter((day) => reminder.noticeDays.includes(day));
+  const noticeSummary = t("notices.summary", { count: noticeDays[0] ?? 0, days: noticeDays.join(", ") });
 
   const deleteWithUndo = async (): Promise<void> => {
     navigation.goBack();
@@ -85,9 +84,13 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
     <Screen
       title={t("detail.title")}
       headerRight={
-        <IconButton label={t("common:edit")} icon="edit-2" onPress={() => navigation.navigate("ReminderForm", { reminderId })} />
+        <IconButton
+          label={t("common:edit")}
+          icon="edit-2"
+          onPress={() => navigation.navigate("ReminderForm", { reminderId })}
+        />
       }
-      footer={<Button label={t("renewal.action")} icon="check" onPress={() => renewal.renewReminder(reminder)} />}
+      footer={<Button label={t("renewal.action")} icon="rotate-cw" onPress={() => renewal.renewReminder(reminder)} />}
     >
       <ReminderHeadline reminder={reminder} now={now} />
       <SyncStateLabel state={syncState} />
@@ -96,7 +99,7 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
         <Row
           icon="bell"
           tone="warning"
-          title={noticeTexts.join(", ") || t("detail.notifications")}
+          title={noticeDays.length > 0 ? noticeSummary : t("detail.notifications")}
           detail={describeNextNotice(reminder, now)}
         />
         {policyId ? (
@@ -107,7 +110,12 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
             onPress={() => navigation.navigate("PolicyDetail", { policyId })}
           />
         ) : (
-          <Row icon="repeat" tone="success" title={t("detail.repeats")} detail={describeInterval(reminder.repeatMonths)} />
+          <Row
+            icon="repeat"
+            tone="success"
+            title={t("detail.repeats")}
+            detail={describeInterval(reminder.repeatMonths)}
+          />
         )}
         {vehicle && <Row icon="car" title={getVehicleName(vehicle)} detail={vehicle.plate} />}
       </RowGroup>
@@ -120,14 +128,6 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
       )}
       {!policyId && <Button label={t("detail.delete")} icon="trash-2" variant="danger" onPress={deleteWithUndo} />}
       <RenewalSheet renewal={renewal} />
-      {isDatePickerOpen && (
-        <DatePicker
-          label={t("renewal.newDate")}
-          value={reminder.dueDate}
-          onChange={(date) => saveReminder({ ...reminder, ...chooseDueDate(date, reminder) })}
-          onClose={() => navigation.setParams({ isDatePickerOpen: false })}
-        />
-      )}
     </Screen>
   );
 }

@@ -42,7 +42,10 @@ export function DueDateField({ control }: ReminderFieldProps): ReactElement {
       />
       {taxReminder && (
         <ChoiceChips
-          choices={listPlateReplacementDates(taxReminder.dueDate).map((date) => ({ value: date, label: date.slice(0, 4) }))}
+          choices={listPlateReplacementDates(taxReminder.dueDate).map((date) => ({
+            value: date,
+            label: date.slice(0, 4),
+          }))}
           value={value}
           onChange={onChange}
         />
@@ -59,7 +62,9 @@ export function NoticeDaysField({ control }: ReminderFieldProps): ReactElement {
   const { value: noticeDays, onChange } = useController({ control, name: "noticeDays" }).field;
 
   function toggleNoticeDay(toggledDay: NoticeDay): void {
-    onChange(NOTICE_DAY_CHOICES.filter((day) => (day === toggledDay ? !noticeDays.includes(day) : noticeDays.includes(day))));
+    onChange(
+      NOTICE_DAY_CHOICES.filter((day) => (day === toggledDay ? !noticeDays.includes(day) : noticeDays.includes(day))),
+    );
   }
 
   return (

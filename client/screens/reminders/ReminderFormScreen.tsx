@@ -134,14 +134,21 @@ function ReminderForm({ reminder, suggestion, navigation }: ReminderFormProps): 
             inputMode="numeric"
             maxLength={3}
             rules={{
-              validate: (text) => isValidInterval(String(text)) || t("form.repeatInvalid", { maximum: MAX_REPEAT_MONTHS }),
+              validate: (text) =>
+                isValidInterval(String(text)) || t("form.repeatInvalid", { maximum: MAX_REPEAT_MONTHS }),
             }}
           />
           <Controller
             control={control}
             name="vehicleId"
             render={({ field: { value, onChange } }) => (
-              <VehicleField label={t("form.vehicle")} isOptional emptyLabel={t("form.noVehicle")} value={value} onChange={onChange} />
+              <VehicleField
+                label={t("form.vehicle")}
+                isOptional
+                emptyLabel={t("form.noVehicle")}
+                value={value}
+                onChange={onChange}
+              />
             )}
           />
         </>

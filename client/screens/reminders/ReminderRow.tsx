@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Row";
+import { Inline } from "@/components/Stack";
 import { SyncStateLabel } from "@/components/SyncNotices";
+import { spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useSyncState } from "@/hooks/useSyncedRecords";
 import type { Reminder } from "@/lib/domain/reminder";
@@ -13,16 +16,21 @@ import type { ReminderSuggestion } from "@/lib/domain/reminderSuggestions";
 import { TYPE_APPEARANCES, URGENCY_TONES } from "./reminderAppearance";
 import { useReminderText } from "./useReminderText";
 
+const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
+
 export function ReminderRow({ reminder, now }: { reminder: Reminder; now: Date }): ReactElement {
   const { t } = useTranslation("expenses");
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const { describeDueDate, getVehicleModel } = useReminderText();
   const syncState = useSyncState("reminder", reminder.id);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
   const urgency = getUrgency(reminder, now);
   const { icon, tone } = TYPE_APPEARANCES[reminder.type];
   const dueText = describeDueDate(reminder.dueDate, now);
   const detail = [formatDate(reminder.dueDate), getVehicleModel(reminder.vehicleId)].filter(Boolean).join(" · ");
+  const badge = <Badge label={dueText} tone={URGENCY_TONES[urgency]} />;
   const syncText = syncState === "synced" ? [] : [t(`syncStates.${syncState}`)];
 
   return (
@@ -32,9 +40,10 @@ export function ReminderRow({ reminder, now }: { reminder: Reminder; now: Date }
       title={reminder.title}
       detail={detail}
       label={[reminder.title, dueText, detail, ...syncText].join(", ")}
-      trailing={<Badge label={dueText} tone={URGENCY_TONES[urgency]} />}
+      trailing={isNarrow ? undefined : badge}
       onPress={() => navigation.navigate("ReminderDetail", { reminderId: reminder.id })}
     >
+      {isNarrow && <Inline style={styles.badgeLine}>{badge}</Inline>}
       <SyncStateLabel state={syncState} />
     </Row>
   );
@@ -54,3 +63,5 @@ export function SuggestionRow({ suggestion }: { suggestion: ReminderSuggestion }
     />
   );
 }
+
+const styles = StyleSheet.create({ badgeLine: { marginTop: spacing.xs } });

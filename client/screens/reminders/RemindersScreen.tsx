@@ -86,7 +86,7 @@ export function RemindersScreen(): ReactElement {
                   {getUrgency(reminder, now) !== "upcoming" && (
                     <Button
                       label={t("renewal.action")}
-                      icon="check"
+                      icon="rotate-cw"
                       variant="secondary"
                       isCompact
                       style={styles.renewButton}

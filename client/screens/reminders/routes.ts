@@ -5,7 +5,7 @@ import { ReminderFormScreen } from "./ReminderFormScreen";
 
 export type RemindersRouteParams = {
   ReminderForm: { reminderId?: string; suggestion?: ReminderSuggestion } | undefined;
-  ReminderDetail: { reminderId: string; isDatePickerOpen?: boolean };
+  ReminderDetail: { reminderId: string };
 };
 
 export const remindersRoutes: RouteTable<RemindersRouteParams> = {

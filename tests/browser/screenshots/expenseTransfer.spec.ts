@@ -38,8 +38,20 @@ test("Import", async ({ app, page }) => {
   await app.capture("import-history");
 });
 
+test("Import of a long history", async ({ app, page, server }) => {
+  const rows = Array.from({ length: 20_000 }, (_, index) => `2024-04-23;30,5;${index * 400};305.000`);
+  await app.open(await server.call("createPolicyholder"));
+  for (const label of ["Expenses", /^Import from another app/]) await app.press(label);
+  await chooseFile(page, "Choose a file", ["tanggal;liter;odometer;biaya", ...rows].join("\n"));
+  await page.getByText("20,000 expenses to add").waitFor();
+  await app.capture("import-preview-long");
+});
+
 test("Export", async ({ app, server }) => {
-  for (const [name, driver] of [["export", undefined], ["export-empty", await server.call("createPolicyholder")]]) {
+  for (const [name, driver] of [
+    ["export", undefined],
+    ["export-empty", await server.call("createPolicyholder")],
+  ]) {
     await app.open(driver);
     for (const label of ["Expenses", "Import and export", /^Export to CSV/]) await app.press(label);
     await app.capture(name);

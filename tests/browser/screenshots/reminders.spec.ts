@@ -3,7 +3,10 @@ import { test } from "../support/screenshotTest";
 test("Reminders", async ({ app, page }) => {
   await app.open();
   await page.getByText("Coming up").scrollIntoViewIfNeeded();
-  await page.getByLabel(/^Insurance policy/).first().scrollIntoViewIfNeeded();
+  await page
+    .getByLabel(/^Insurance policy/)
+    .first()
+    .scrollIntoViewIfNeeded();
   await app.capture("reminders-home");
   await app.press("Reminders");
   await app.capture("reminders");
@@ -11,6 +14,7 @@ test("Reminders", async ({ app, page }) => {
   await app.capture("reminder-detail");
   await app.press("Renewed");
   await app.capture("reminder-renewed");
+  await app.press("Done");
   await app.press(/^Plate replacement/);
   await app.press(/^20\d\d$/);
   await app.capture("reminder-form-plates");
@@ -45,7 +49,10 @@ test("Reminders without content", async ({ app, page, server }) => {
   await app.capture("reminder-form-invalid");
   await page.context().setOffline(false);
 
-  for (const [failure, name] of [["hang", "reminders-loading"], ["error", "reminders-error"]] as const) {
+  for (const [failure, name] of [
+    ["hang", "reminders-loading"],
+    ["error", "reminders-error"],
+  ] as const) {
     await app.breakRequests("/sync", failure);
     await app.open(await server.call("createDriver"));
     await app.press("Reminders");

@@ -73,6 +73,7 @@ export const expenseTransfer = {
     allRead: "Every row was read.",
     confirm_one: "Import {{countText}} expense",
     confirm_other: "Import {{countText}} expenses",
+    confirmCurrency: "Amounts will be saved as {{currency}}.",
     confirmDisabled: "Import",
   },
   skipReasons: {

@@ -14,7 +14,7 @@ export const expenseTransfer: typeof en = {
   start: {
     title: "Impor pengeluaran",
     label: "Dari file CSV",
-    headline: "Bawa riwayat Anda ke sini",
+    headline: "Bawa riwayat Anda",
     message: "Ada pratinjau sebelum apa pun disimpan. Bisa juga tanpa internet.",
     sources: "Yang bisa diimpor",
     apps: "Fuelio, Drivvo, Fuelly, LubeLogger",
@@ -74,6 +74,7 @@ export const expenseTransfer: typeof en = {
     allRead: "Semua baris terbaca.",
     confirm_one: "Impor {{countText}} pengeluaran",
     confirm_other: "Impor {{countText}} pengeluaran",
+    confirmCurrency: "Nominal akan disimpan dalam {{currency}}.",
     confirmDisabled: "Impor",
   },
   skipReasons: {
