@@ -16,13 +16,15 @@ interface MapScreenProps {
   map?: Pick<MapViewProps, "region" | "markers">;
   /** Floating buttons, opposite the back button. */
   actions?: ReactNode;
+  /** The share of the screen that the expanded panel can take. */
+  maxPanelHeight?: `${number}%`;
   /** Pinned under the panel's content. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A map above a scrolling panel, for a route with `headerShown: false`. */
-export function MapScreen({ map, actions, footer, children }: MapScreenProps): ReactElement {
+export function MapScreen({ map, actions, maxPanelHeight = "68%", footer, children }: MapScreenProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -41,7 +43,7 @@ export function MapScreen({ map, actions, footer, children }: MapScreenProps): R
         style={[
           styles.panel,
           {
-            maxHeight: isCollapsed ? "30%" : "64%",
+            maxHeight: isCollapsed ? "34%" : maxPanelHeight,
             paddingBottom: insets.bottom,
             backgroundColor: colors.background,
           },
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
   },
   handle: { width: 40, height: 4, borderRadius: radii.pill },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useAccount } from "@/hooks/useServices";
 import { readData } from "@/lib/api/client";
@@ -41,13 +41,15 @@ export function useGroup(id: string) {
   });
   const { data, dataUpdatedAt } = query;
   const now = useServerNow(data?.serverTime, dataUpdatedAt);
-  const hasExpiredPosition = data?.members.some((member) => isShareExpired(member, now));
-  const group = data && hasExpiredPosition ? { ...data, members: eraseExpiredPositions(data.members, now) } : data;
+  const group = useMemo(() => {
+    const hasExpiredPosition = data?.members.some((member) => isShareExpired(member, now));
+    return data && hasExpiredPosition ? { ...data, members: eraseExpiredPositions(data.members, now) } : data;
+  }, [data, now]);
 
   // Offline, no refetch replaces the cached positions.
   useEffect(() => {
-    if (hasExpiredPosition) queryClient.setQueryData(getGroupQueryKey(id), group, { updatedAt: dataUpdatedAt });
-  }, [hasExpiredPosition, queryClient, id, group, dataUpdatedAt]);
+    if (group !== data) queryClient.setQueryData(getGroupQueryKey(id), group, { updatedAt: dataUpdatedAt });
+  }, [queryClient, id, group, data, dataUpdatedAt]);
 
   return { query, group, now };
 }

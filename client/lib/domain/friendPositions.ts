@@ -1,21 +1,15 @@
-import type { components } from "@/lib/api/schema";
+import type { Coordinates, MapRegion } from "@/lib/adapters/types";
+import type { Schemas } from "@/lib/api/types";
+import { getDistanceMeters } from "./distance";
 
-type GroupMember = components["schemas"]["GroupMember"];
+type GroupMember = Schemas["GroupMember"];
 
-interface Point {
-  lat: number;
-  lng: number;
-}
-
-const METERS_PER_DEGREE = 111_195;
 const MIN_MOVEMENT_METERS = 50;
 const MIN_REGION_DELTA = 0.012;
 const REGION_MARGIN_FACTOR = 1.7;
 
-/** An equirectangular approximation, whose error is negligible at this distance. */
-export function hasMovedEnough(from: Point, to: Point): boolean {
-  const eastDegrees = (to.lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
-  return Math.hypot(to.lat - from.lat, eastDegrees) * METERS_PER_DEGREE > MIN_MOVEMENT_METERS;
+export function hasMovedEnough(from: Coordinates, to: Coordinates): boolean {
+  return getDistanceMeters(from, to) > MIN_MOVEMENT_METERS;
 }
 
 export function isShareExpired({ shareUntil }: Pick<GroupMember, "shareUntil">, now: Date): boolean {
@@ -29,7 +23,7 @@ export function eraseExpiredPositions(members: GroupMember[], now: Date): GroupM
 }
 
 /** Returns the map region that shows all `points`, or null without any. */
-export function getEnclosingRegion(points: Point[]): (Point & { latDelta: number; lngDelta: number }) | null {
+export function getEnclosingRegion(points: Coordinates[]): MapRegion | null {
   if (points.length === 0) return null;
   const getExtent = (values: number[]): [center: number, delta: number] => {
     const [min, max] = [Math.min(...values), Math.max(...values)];

@@ -1,6 +1,6 @@
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 
-type RoadsideRequest = components["schemas"]["RoadsideRequest"];
+type RoadsideRequest = Schemas["RoadsideRequest"];
 type TimedRequest = Pick<RoadsideRequest, "etaAt" | "staleAt">;
 
 const MS_PER_MINUTE = 60_000;

@@ -39,9 +39,13 @@ function GroupMap({ group, now, onShowDetails }: GroupMapProps): ReactElement {
   const positions = members.flatMap(({ position }) => position ?? []);
   const enclosingRegion = getEnclosingRegion(positions);
 
-  // The camera frames the first positions and then stays, so that a refresh does not undo the driver's panning.
+  // The camera moves by itself only when the count of positions grows, so that a refresh does not undo panning.
   const [region, setRegion] = useState<MapRegion | null>(null);
-  if (!region && enclosingRegion) setRegion(enclosingRegion);
+  const [framedCount, setFramedCount] = useState(0);
+  if (positions.length > framedCount) {
+    setFramedCount(positions.length);
+    setRegion(enclosingRegion);
+  }
 
   function moveCamera(target: MapRegion): void {
     setRegion(target.lat === region?.lat ? { ...target, lat: target.lat + REGION_EPSILON } : target);
@@ -78,6 +82,7 @@ function GroupMap({ group, now, onShowDetails }: GroupMapProps): ReactElement {
 
   return (
     <MapScreen
+      maxPanelHeight="52%"
       map={{ region: region ?? REGION_WITHOUT_POSITIONS, markers: members.flatMap(listMarkers) }}
       actions={
         <>

@@ -1,3 +1,4 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -58,7 +59,7 @@ export function RequestStatus({ request, now }: RequestStatusProps): ReactElemen
 
   function getTimeText(): string {
     if (!isOpen) return formatDateTime(updatedAt, "full");
-    const age = formatAge(updatedAt, now);
+    const age = differenceInMinutes(now, updatedAt) < 1 ? t("live.justNow") : formatAge(updatedAt, now);
     if (!etaAt) return t("live.updated", { age });
     return t(remainingMinutes ? "live.arrives" : "live.wasDue", { time: formatTime(etaAt), age });
   }

@@ -12,7 +12,7 @@ import { ConfirmSheet } from "@/components/Sheet";
 import { QueryPlaceholder, Skeleton } from "@/components/States";
 import { useCancelRoadsideRequest, useRoadsideRequest, type RoadsideRequest } from "@/hooks/queries/roadside";
 import { useServerNow } from "@/hooks/useServerNow";
-import { isRequestOpen, isRequestStale } from "@/lib/domain/roadsideProgress";
+import { isRequestStale } from "@/lib/domain/roadsideProgress";
 import type { ScreenProps } from "@/navigation/types";
 import { PROBLEM_APPEARANCES } from "./appearance";
 import { RequestStatus } from "./RequestStatus";
@@ -42,14 +42,14 @@ function CancelRequestButton({ requestId }: { requestId: string }): ReactElement
 function RequestRows({ request }: { request: RoadsideRequest }): ReactElement {
   const { t } = useTranslation("roadside");
   const { problem, unitName, note, cancelReason } = request;
-  const problemName = t(`problems.${problem}`);
   return (
     <RowGroup>
       {cancelReason && <Row icon="message-square" tone="warning" title={cancelReason} detail={t("live.reason")} />}
+      {unitName && <Row icon="truck" title={unitName} detail={t("live.unit")} />}
       <Row
-        {...(unitName
-          ? { icon: "truck", title: unitName, detail: problemName }
-          : { ...PROBLEM_APPEARANCES[problem], title: problemName, detail: request.vehicleName })}
+        {...PROBLEM_APPEARANCES[problem]}
+        title={t(`problems.${problem}`)}
+        detail={request.vehicleName}
         trailing={<PlateBadge plate={request.vehiclePlate} />}
       />
       <Row
@@ -81,7 +81,15 @@ export function RoadsideDetailScreen({ route }: ScreenProps<"RoadsideDetail">): 
 
   const marker = { id: request.id, lat: request.lat, lng: request.lng, label: t("live.location"), content: <MapPin /> };
   return (
-    <MapScreen map={{ region: getRegionAround(request), markers: [marker] }} footer={<CallAssistanceButton />}>
+    <MapScreen
+      map={{ region: getRegionAround(request), markers: [marker] }}
+      footer={
+        <>
+          {request.isCancellable && <CancelRequestButton requestId={request.id} />}
+          <CallAssistanceButton />
+        </>
+      }
+    >
       <RequestStatus request={request} now={now} />
       {isRequestStale(request, now) && (
         <RowGroup>
@@ -90,8 +98,7 @@ export function RoadsideDetailScreen({ route }: ScreenProps<"RoadsideDetail">): 
       )}
       <OfflineBanner message={t("live.offline")} />
       <RequestRows request={request} />
-      {request.isCancellable && <CancelRequestButton requestId={request.id} />}
-      {isRequestOpen(request) && <NotificationPermissionBanner message={t("live.notifications")} />}
+      {request.state === "pending" && <NotificationPermissionBanner message={t("live.notifications")} />}
     </MapScreen>
   );
 }

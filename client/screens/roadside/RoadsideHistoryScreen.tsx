@@ -23,9 +23,9 @@ export function RoadsideHistoryScreen({ navigation }: ScreenProps<"RoadsideHisto
   const openRequest = requests.find(isRequestOpen);
   const showRequest = (requestId: string): void => navigation.navigate("RoadsideDetail", { requestId });
 
-  function renderRequest({ id, problem, state, createdAt, vehiclePlate }: RoadsideRequest): ReactElement {
+  function renderRequest({ id, problem, state, createdAt, vehicleName }: RoadsideRequest): ReactElement {
     const title = t(`problems.${problem}`);
-    const detail = `${formatDate(createdAt)} · ${vehiclePlate}`;
+    const detail = `${formatDate(createdAt)} · ${vehicleName}`;
     const stateName = t(`states.${state}`);
     return (
       <Row
