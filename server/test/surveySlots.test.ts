@@ -78,6 +78,21 @@ describe("the slots offered to a driver", () => {
     expect(response.body.locations[0].name).toBe("Branch Kemang");
   });
 
+  it("leaves out the slot that a claim has booked", async () => {
+    const driver = await createDriver(server);
+    const claim = await createClaim(server, { userId: driver.id, surveySlotId: (await createSurveySlot(server)).id });
+
+    const response = await server.requestAs(driver).get("/survey-slots").query({ claimId: claim.id });
+
+    expect(response.body.slots).toEqual([]);
+  });
+
+  it("answers another user's claim with 404", async () => {
+    const claim = await createClaim(server, { userId: (await createDriver(server)).id });
+
+    expect((await getAvailability({ claimId: claim.id })).status).toBe(404);
+  });
+
   it("lists the requested location", async () => {
     await createSurveySlot(server);
     const slot = await createSurveySlot(server, {

@@ -115,12 +115,12 @@ export function listDraftProblems(
     policy: listFailed({ policyMissing: !draft.policyId }),
     incident: listFailed({
       typeMissing: !draft.type,
+      descriptionMissing: draft.description.trim() === "",
       dateMissing: !draft.incidentDate,
       timeMissing: !draft.incidentTime,
       timeInFuture: incidentAt !== undefined && new Date(incidentAt) > now,
       policyNotActive: isKnownUncovered,
       positionMissing: !draft.position,
-      descriptionMissing: draft.description.trim() === "",
     }),
     photos: listFailed({
       photoMissing: draft.photos.length === 0,

@@ -31,7 +31,7 @@ test("Reporting a claim", async ({ app, page }) => {
   await app.fill("Their plate", "B 4821 TQA");
   await app.fill("Landmark", "Jl. Kemang Raya, by the bridge");
   await app.press("Continue");
-  await scrollTo(page, "Landmark");
+  await scrollTo(page, "Type of incident");
   await app.capture("claim-step2-error");
   await scrollTo(page, "Their name");
   await app.capture("claim-step2-details");

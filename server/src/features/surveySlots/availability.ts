@@ -1,5 +1,5 @@
 import { max, min } from "date-fns";
-import { and, eq, exists, gt, gte, lt, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, exists, gt, gte, lt, ne, or, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 import type { Database } from "../../db/database";
 import { addCalendarDays, getCalendarDate, TIME_ZONES, UTC_OFFSETS, type TimeZone } from "../../domain/calendar";
@@ -66,9 +66,17 @@ export async function isSlotBookable(
 /** Lists the slots of `locationId`, or of the nearest location if that one has no free seat. */
 export async function getAvailability(
   { db, now }: { db: Database; now: Date },
-  { lat, lng, locationId }: { lat?: number; lng?: number; locationId?: string },
+  {
+    lat,
+    lng,
+    locationId,
+    bookedSlotId,
+  }: { lat?: number; lng?: number; locationId?: string; bookedSlotId?: string | null },
 ): Promise<z.input<typeof surveyAvailabilitySchema>> {
-  const isBookable = buildBookableCondition(now, "driver");
+  const isBookable = and(
+    buildBookableCondition(now, "driver"),
+    bookedSlotId ? ne(surveySlots.id, bookedSlotId) : undefined,
+  );
   // Near the equator a degree has the same length on both axes, so squared degrees order by distance.
   const sortValue =
     lat === undefined || lng === undefined

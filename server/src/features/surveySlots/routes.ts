@@ -15,7 +15,7 @@ const getSurveyAvailability = defineRoute({
   query: z.object({
     lat: z.coerce.number().min(-90).max(90).optional(),
     lng: z.coerce.number().min(-180).max(180).optional(),
-    /** Takes `lat` and `lng` from the claim's incident. */
+    /** Takes `lat` and `lng` from the claim's incident, and leaves out the slot that it has booked. */
     claimId: idSchema.optional(),
     locationId: idSchema.optional(),
   }),
@@ -23,12 +23,12 @@ const getSurveyAvailability = defineRoute({
   async handle(context) {
     const { db, query, userId } = context;
     if (!query.claimId) return getAvailability(context, query);
-    const [incidentLocation] = await db
-      .select({ lat: claims.lat, lng: claims.lng })
+    const [claim] = await db
+      .select({ lat: claims.lat, lng: claims.lng, bookedSlotId: claims.surveySlotId })
       .from(claims)
       .where(and(eq(claims.id, query.claimId), eq(claims.userId, userId)));
-    if (!incidentLocation) throw createNotFoundError("Claim", query.claimId);
-    return getAvailability(context, { ...query, ...incidentLocation });
+    if (!claim) throw createNotFoundError("Claim", query.claimId);
+    return getAvailability(context, { ...query, ...claim });
   },
 });
 
