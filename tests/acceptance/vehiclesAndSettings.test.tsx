@@ -133,7 +133,8 @@ describe("settings", () => {
     fireEvent(await screen.findByLabelText("Quotes"), "valueChange", false);
 
     await screen.findByText(/^No connection/);
-    await waitFor(() => expect(screen.getByLabelText("Quotes")).toHaveProp("value", true));
+    // The native switches of iOS and Android name their value differently, so this reads the component's.
+    await waitFor(() => expect(screen.UNSAFE_getAllByProps({ "aria-label": "Quotes" })[0].props.value).toBe(true));
   });
 
   it("saves a language that was chosen offline once the connection returns", async () => {
