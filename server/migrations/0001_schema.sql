@@ -241,7 +241,7 @@ CREATE TABLE "policies" (
 	"plate" text NOT NULL,
 	"user_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (lower(policy_number || ' ' || holder_name || ' ' || plate)) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(' ' || policy_number || ' ' || holder_name || ' ' || plate)) STORED NOT NULL,
 	CONSTRAINT "policies_policyNumber_unique" UNIQUE("policy_number")
 );
 --> statement-breakpoint
@@ -288,7 +288,7 @@ CREATE TABLE "quotes" (
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"is_awaiting_staff" boolean GENERATED ALWAYS AS (state in ('sent', 'in_review') or (state = 'offered' and driver_response is not null)) STORED NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (lower(driver_name || ' ' || plate)) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(' ' || driver_name || ' ' || plate)) STORED NOT NULL,
 	CONSTRAINT "quotes_offer_has_premium" CHECK ("quotes"."state" <> 'offered' or "quotes"."premium_offer" is not null)
 );
 --> statement-breakpoint
@@ -330,7 +330,7 @@ CREATE TABLE "roadside_requests" (
 	"cancel_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (lower(driver_name || ' ' || vehicle_plate || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0'))) STORED
+	"search_text" text GENERATED ALWAYS AS (lower(' ' || driver_name || ' ' || vehicle_plate || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0'))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (

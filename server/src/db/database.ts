@@ -59,8 +59,3 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   if (row === undefined || rows.length > 1) throw new Error(`Expected one row: rowCount=${rows.length}`);
   return row;
 }
-
-/** Builds a LIKE pattern that matches `text` literally, at any position. */
-export function buildContainsPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
-}

@@ -1,8 +1,8 @@
-import { and, asc, desc, eq, exists, getTableColumns, inArray, like, ne, sql, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, exists, getTableColumns, inArray, ne, type SQL } from "drizzle-orm";
 import { alias, union } from "drizzle-orm/pg-core";
 import type { z } from "zod";
-import { buildContainsPattern, type Database } from "../../db/database";
-import { normalizePlate } from "../../domain/plate";
+import type { Database } from "../../db/database";
+import { buildSearchCondition } from "../../db/search";
 import { buildCursorCondition, buildPage } from "../../http/pagination";
 import { claims } from "../claims/tables";
 import { buildUnreadCondition, selectUnreadCount } from "./messages";
@@ -10,16 +10,8 @@ import type { queueItemSchema, QueueQuery } from "./staffSchemas";
 import { claimMessages } from "./tables";
 
 const MAX_WAITING_COUNT = 100;
-const TRIGRAM_LENGTH = 3;
 
 const otherClaims = alias(claims, "other_claims");
-
-function buildSearchCondition(search: string): SQL {
-  const text = (normalizePlate(search) ?? search).toLowerCase();
-  // The trigram index cannot serve a pattern without a letter or digit, or a short one in the middle of a word.
-  if (!/[\p{L}\p{N}]/u.test(text)) return sql`false`;
-  return like(claims.searchText, buildContainsPattern(text.length < TRIGRAM_LENGTH ? ` ${text}` : text));
-}
 
 function selectUnreadClaimIds(db: Database) {
   return db.selectDistinct({ id: claimMessages.claimId }).from(claimMessages).where(buildUnreadCondition("staff"));
@@ -27,7 +19,7 @@ function selectUnreadClaimIds(db: Database) {
 
 function buildFilterCondition(db: Database, { search, status, nextActor, hasUnreadMessages }: QueueQuery): SQL {
   const condition = and(
-    search ? buildSearchCondition(search) : undefined,
+    buildSearchCondition(claims.searchText, search),
     status && eq(claims.status, status),
     nextActor && eq(claims.nextActor, nextActor),
     hasUnreadMessages && inArray(claims.id, selectUnreadClaimIds(db)),

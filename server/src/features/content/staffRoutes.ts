@@ -1,6 +1,6 @@
 import { and, desc, eq, ilike } from "drizzle-orm";
 import { z } from "zod";
-import { buildContainsPattern } from "../../db/database";
+import { buildContainsPattern } from "../../db/search";
 import { createNotFoundError } from "../../http/errors";
 import { buildCursorCondition, buildPage, createPageQuerySchema, createPageSchema } from "../../http/pagination";
 import { defineRoute } from "../../http/route";

@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
-import { buildContainsPattern, type Database } from "../../db/database";
+import type { Database } from "../../db/database";
+import { buildContainsPattern } from "../../db/search";
 import { createNotFoundError } from "../../http/errors";
 import { buildCursorCondition, buildPage, createPageQuerySchema, createPageSchema } from "../../http/pagination";
 import { defineRoute } from "../../http/route";

@@ -1,9 +1,9 @@
 import { subDays } from "date-fns";
-import { and, desc, eq, gt, isNull, lt, isNotNull, or } from "drizzle-orm";
+import { and, between, desc, eq, isNotNull, isNull, lt, or } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "../../db/database";
 import type { Job } from "../../jobs/job";
-import { users } from "../account/tables";
+import { getUser } from "../account/service";
 import { getBroadcastSequence, isAlertEnabled } from "./service";
 import { NOTIFICATION_KINDS, notifications } from "./tables";
 
@@ -36,35 +36,29 @@ export type NotificationBatch = z.infer<typeof notificationBatchSchema>;
 
 /** Returns the notifications after `cursor`, oldest first. Without a cursor, the feed starts at the present. */
 export async function readNotificationFeed(db: Database, userId: string, cursor?: string): Promise<NotificationBatch> {
-  if (!cursor) {
-    const [user] = await db.select().from(users).where(eq(users.id, userId));
-    return { notifications: [], cursor: `${user?.notificationSequence ?? 0}.${await getBroadcastSequence(db)}` };
-  }
+  const user = await getUser(db, userId);
+  const latestSequences = { user: user.notificationSequence, broadcast: await getBroadcastSequence(db) };
+  // It replaces any cursor, also one that is ahead of a database restored from a backup.
+  const latestCursor = `${latestSequences.user}.${latestSequences.broadcast}`;
+  if (!cursor || cursor === latestCursor) return { notifications: [], cursor: latestCursor };
 
-  let [userSequence = 0, broadcastSequence = 0] = cursor.split(".").map(Number);
+  const [userSequence = 0, broadcastSequence = 0] = cursor.split(".").map(Number);
+  const { sequence } = notifications;
   const rows = await db
-    .select({ notification: notifications, user: users })
+    .select()
     .from(notifications)
-    .innerJoin(users, eq(users.id, userId))
     .where(
       or(
-        and(eq(notifications.userId, userId), gt(notifications.sequence, userSequence)),
-        and(isNull(notifications.userId), gt(notifications.sequence, broadcastSequence)),
+        and(eq(notifications.userId, userId), between(sequence, userSequence + 1, latestSequences.user)),
+        and(isNull(notifications.userId), between(sequence, broadcastSequence + 1, latestSequences.broadcast)),
       ),
     )
-    .orderBy(desc(notifications.createdAt), desc(notifications.sequence))
+    .orderBy(desc(notifications.createdAt), desc(sequence))
     .limit(MAX_BATCH_SIZE);
 
-  for (const { notification } of rows) {
-    if (notification.userId) userSequence = Math.max(userSequence, notification.sequence);
-    else broadcastSequence = Math.max(broadcastSequence, notification.sequence);
-  }
   return notificationBatchSchema.parse({
-    notifications: rows.reverse().map(({ notification, user }) => ({
-      ...notification,
-      isSilent: notification.isSilent || !isAlertEnabled(user, notification.kind),
-    })),
-    cursor: `${userSequence}.${broadcastSequence}`,
+    notifications: rows.reverse().map((row) => ({ ...row, isSilent: row.isSilent || !isAlertEnabled(user, row.kind) })),
+    cursor: latestCursor,
   });
 }
 

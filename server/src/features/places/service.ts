@@ -1,5 +1,6 @@
 import { and, between, eq, ilike, inArray, or, type AnyColumn, type SQL } from "drizzle-orm";
-import { buildContainsPattern, type Database } from "../../db/database";
+import type { Database } from "../../db/database";
+import { buildContainsPattern } from "../../db/search";
 import { insurerLocations } from "../insurerLocations/tables";
 import { findCategoriesByKeyword, PROVIDER_CATEGORIES, type ProviderCategory } from "./categories";
 import { buildDistanceOrder, getBoundingBox, getDistanceMeters, isInBoundingBox } from "./geometry";

@@ -9,7 +9,7 @@ import { users } from "../account/tables";
 import { attachPeriods } from "./periods";
 import { addPeriod, createPolicy, deletePeriod, unlinkPolicy, updatePeriod, updatePolicy } from "./registry";
 import { newPolicySchema, periodInputSchema, policyInputSchema, registryPolicySchema } from "./schemas";
-import { buildSearchCondition } from "./search";
+import { buildSearchCondition } from "../../db/search";
 import { policies } from "./tables";
 
 const periodParamsSchema = idParamsSchema.extend({ periodId: idSchema });

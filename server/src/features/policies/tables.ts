@@ -28,7 +28,7 @@ export const policies = pgTable(
     createdAt: instant().notNull(),
     searchText: text()
       .notNull()
-      .generatedAlwaysAs(sql`lower(policy_number || ' ' || holder_name || ' ' || plate)`),
+      .generatedAlwaysAs(sql`lower(' ' || policy_number || ' ' || holder_name || ' ' || plate)`),
   },
   (table) => [
     index().on(table.userId),

@@ -5,7 +5,7 @@ import { buildCursorCondition, buildPage, createPageQuerySchema, createPageSchem
 import { defineRoute } from "../../http/route";
 import { idParamsSchema, instantInputSchema, searchSchema } from "../../http/schemas";
 import { users } from "../account/tables";
-import { buildSearchCondition } from "../policies/search";
+import { buildSearchCondition } from "../../db/search";
 import { staffAccounts } from "../staff/tables";
 import { attachEstimate } from "./premium";
 import { quoteTransitionSchema, staffQuoteDetailSchema, staffQuoteSchema } from "./schemas";

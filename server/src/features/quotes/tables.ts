@@ -45,7 +45,7 @@ export const quotes = pgTable(
       .generatedAlwaysAs(sql`state in ('sent', 'in_review') or (state = 'offered' and driver_response is not null)`),
     searchText: text()
       .notNull()
-      .generatedAlwaysAs(sql`lower(driver_name || ' ' || plate)`),
+      .generatedAlwaysAs(sql`lower(' ' || driver_name || ' ' || plate)`),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),

@@ -5,7 +5,7 @@ import { createNotFoundError } from "../../http/errors";
 import { buildCursorCondition, buildPage, createPageQuerySchema, createPageSchema } from "../../http/pagination";
 import { defineRoute, type Context } from "../../http/route";
 import { idParamsSchema, instantInputSchema, searchSchema } from "../../http/schemas";
-import { buildSearchCondition } from "../policies/search";
+import { buildSearchCondition } from "../../db/search";
 import { policies } from "../policies/tables";
 import { staffAccounts } from "../staff/tables";
 import { applyStaffCommand } from "./dispatch";

@@ -49,7 +49,7 @@ export const roadsideRequests = pgTable(
     updatedAt: instant().notNull(),
     /** Holds the phone number in both E.164 and national form. */
     searchText: text().generatedAlwaysAs(
-      sql`lower(driver_name || ' ' || vehicle_plate || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0'))`,
+      sql`lower(' ' || driver_name || ' ' || vehicle_plate || ' ' || callback_phone || ' ' || replace(callback_phone, '+62', '0'))`,
     ),
   },
   (table) => {
