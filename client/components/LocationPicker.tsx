@@ -5,7 +5,7 @@ import { MAJOR_CITIES } from "@/constants/cities";
 import { radii, spacing } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useAdapters } from "@/hooks/useServices";
-import type { Coordinates, LocationFailure, Position } from "@/lib/adapters/types";
+import type { Coordinates, LocationFailure, MapRegion, Position } from "@/lib/adapters/types";
 import { AppMap, getRegionAround, MapPin } from "./AppMap";
 import { AppText } from "./AppText";
 import { Banner } from "./Banner";
@@ -57,14 +57,20 @@ export function LocationPicker({
   const { formatNumber } = useFormat();
   const { location, MapView } = useAdapters();
   const [region, setRegion] = useState(value ? getRegionAround(value) : null);
+  const [cameraKey, setCameraKey] = useState(0);
   const [isLocating, setIsLocating] = useState(Boolean(shouldLocateOnMount) && !value);
   const [failure, setFailure] = useState<LocationFailure | null>(null);
   const hasManualChoice = useRef(false);
 
+  function moveCamera(nextRegion: MapRegion): void {
+    setRegion(nextRegion);
+    setCameraKey((key) => key + 1);
+  }
+
   const applyPosition = useEffectEvent((position: Position) => {
     // A late fix must not move a pin that the driver placed meanwhile.
     if (hasManualChoice.current) return;
-    setRegion(getRegionAround(position));
+    moveCamera(getRegionAround(position));
     onChange(position);
   });
 
@@ -92,7 +98,7 @@ export function LocationPicker({
 
   function chooseCity(city: Coordinates): void {
     if (!MapView) placePin(city, CITY_ACCURACY_METERS);
-    setRegion(getRegionAround(city, CITY_LEVEL_DELTA));
+    moveCamera(getRegionAround(city, CITY_LEVEL_DELTA));
   }
 
   const notes = [
@@ -108,6 +114,7 @@ export function LocationPicker({
       <View style={[styles.map, { height: mapHeight }]}>
         <AppMap
           region={region ?? (value ? getRegionAround(value) : getRegionAround(MAJOR_CITIES[0], CITY_LEVEL_DELTA))}
+          cameraKey={cameraKey}
           markers={
             value ? [{ id: "pin", lat: value.lat, lng: value.lng, label: t("location.pin"), content: <MapPin /> }] : []
           }

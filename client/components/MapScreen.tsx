@@ -13,7 +13,7 @@ import { Touchable } from "./Touchable";
 
 interface MapScreenProps {
   /** Omit it while there is nothing to show on the map. */
-  map?: Pick<MapViewProps, "region" | "markers">;
+  map?: Pick<MapViewProps, "region" | "cameraKey" | "markers">;
   /** Floating buttons, opposite the back button. */
   actions?: ReactNode;
   /** The share of the screen that the expanded panel can take. */

@@ -98,6 +98,8 @@ export interface MapMarker extends Coordinates {
 export interface MapViewProps {
   /** The camera moves here whenever these values change. */
   region: MapRegion;
+  /** A change moves the camera to `region` again, as after the user has panned away. */
+  cameraKey?: string | number;
   markers: MapMarker[];
   colorScheme: "light" | "dark";
   /** The area that floating controls and sheets cover. */

@@ -17,6 +17,10 @@ const DATE_PATTERNS = {
   shortMonth: "MMM",
 } as const;
 
+const MOBILE_NUMBER_PATTERN = /^\+62(8\d{2})(\d{3,4})(\d{3,5})$/;
+// The largest cities have a two-digit area code, and the others have three digits.
+const LANDLINE_NUMBER_PATTERN = /^\+62(2[124]|31|61|(?!2[124]|31|61)[2-79]\d{2})(\d{2,4})(\d{4})$/;
+
 type DateStyle = keyof typeof DATE_PATTERNS;
 /** A `Date`, an ISO instant, or a `YYYY-MM-DD` calendar date. */
 type DateInput = Date | string;
@@ -42,6 +46,11 @@ function convertToDisplayDate(input: DateInput, zone?: TimeZone): Date {
 /** Builds `YYYY-MM-DD` from local fields. `toISOString` would shift the day. */
 export function getLocalDate(date: Date): string {
   return format(date, "yyyy-MM-dd");
+}
+
+/** Writes an Indonesian E.164 number in national format. Any other `phone` is returned unchanged. */
+export function formatPhone(phone: string): string {
+  return phone.replace(MOBILE_NUMBER_PATTERN, "0$1-$2-$3").replace(LANDLINE_NUMBER_PATTERN, "0$1 $2 $3");
 }
 
 export function createFormatter(language: Language): Formatter {

@@ -1,5 +1,5 @@
 import * as en from "./en";
-import { createFormatter } from "./format";
+import { createFormatter, formatPhone } from "./format";
 import * as id from "./id";
 import { createI18n, translateErrorCode } from "./index";
 
@@ -63,5 +63,17 @@ describe("formatter", () => {
 
   it("keeps a calendar date's day", () => {
     expect(createFormatter("id").formatDate("2027-08-01")).toBe("1 Agt 2027");
+  });
+});
+
+describe("formatPhone", () => {
+  it.each([
+    ["+6281234567890", "0812-3456-7890"],
+    ["+62215550123", "021 555 0123"],
+    ["+62274555012", "0274 55 5012"],
+    ["+14155550123", "+14155550123"],
+    ["1500 123", "1500 123"],
+  ])("writes %s as %s", (phone, expected) => {
+    expect(formatPhone(phone)).toBe(expected);
   });
 });

@@ -6,6 +6,7 @@ import { LocationFailureBanner } from "@/components/LocationPicker";
 import { Sheet } from "@/components/Sheet";
 import { Skeleton } from "@/components/States";
 import { SEARCH_RADIUS_METERS, usePlaces, type Place, type PlaceFilter } from "@/hooks/queries/places";
+import { useMapApp } from "@/hooks/useMapApp";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useAdapters } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
@@ -16,7 +17,6 @@ import { PlaceSheet } from "./PlaceSheet";
 import { PlacesMap } from "./PlacesMap";
 import { ResultsPanel } from "./ResultsPanel";
 import { SearchControls } from "./SearchControls";
-import { useMapApp } from "@/hooks/useMapApp";
 import { useSearchOrigin } from "./useSearchOrigin";
 
 const PANEL_HEIGHT_RATIO = 0.36;
@@ -52,8 +52,7 @@ export function NearbyScreen(): ReactElement {
     <View style={[styles.screen, { backgroundColor: colors.mapLand }]}>
       {hasMap && (
         <PlacesMap
-          // The camera follows changes of its region only, and the GPS position may be the same as before.
-          key={locator.recenterCount}
+          cameraKey={locator.recenterCount}
           origin={origin}
           places={places ?? []}
           padding={{ top: controlsHeight, bottom: panelHeight }}

@@ -36,18 +36,20 @@ interface CameraState {
 interface PlacesMapProps {
   origin: SearchOrigin | null;
   places: Place[];
+  /** A change returns the camera to the fitted region. */
+  cameraKey: number;
   padding: { top: number; bottom: number };
   onOpen(place: Place): void;
   onSearchArea(center: Coordinates): void;
 }
 
-export function PlacesMap({ origin, places, padding, onOpen, onSearchArea }: PlacesMapProps): ReactElement {
+export function PlacesMap({ origin, places, cameraKey, padding, onOpen, onSearchArea }: PlacesMapProps): ReactElement {
   const { t } = useTranslation("nearby");
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const [movedCamera, setMovedCamera] = useState<CameraState | null>(null);
   const fittedRegion = origin ? fitRegion(origin, places) : INDONESIA_REGION;
-  const fitKey = JSON.stringify(fittedRegion);
+  const fitKey = JSON.stringify([fittedRegion, cameraKey]);
   const camera =
     movedCamera?.fitKey === fitKey ? movedCamera : { fitKey, targetRegion: fittedRegion, visibleRegion: fittedRegion };
   const { lngDelta } = camera.visibleRegion;
@@ -89,6 +91,7 @@ export function PlacesMap({ origin, places, padding, onOpen, onSearchArea }: Pla
     <>
       <AppMap
         region={camera.targetRegion}
+        cameraKey={cameraKey}
         markers={[...driverMarkers, ...clusterPoints(places, clusterRadius).map(buildMarker)]}
         padding={padding}
         onRegionChange={(visibleRegion) => setMovedCamera({ ...camera, visibleRegion })}

@@ -32,6 +32,7 @@ function TrackedMarker({ marker }: { marker: MapMarker }): ReactElement {
 
 function GoogleMapView({
   region,
+  cameraKey,
   markers,
   colorScheme,
   padding,
@@ -46,7 +47,7 @@ function GoogleMapView({
   useEffect(() => {
     if (isReady)
       mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta }, CAMERA_ANIMATION_MS);
-  }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
+  }, [isReady, cameraKey, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <NativeMapView
