@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { MAX_FILE_BYTES } from "@/lib/import/parseExpenseCsv";
 import type { FakePhone } from "./support/FakePhone";
 import { createPhone, launchApp, pressControl, setUpServer } from "./support/harness";
@@ -71,6 +71,21 @@ it("asks for the day and month order", async () => {
   await pressControl("Import 1 expense");
 
   await waitForServerExpenses(driver, [{ date: "2024-03-04" }]);
+});
+
+it("shows progress while a long import is saved", async () => {
+  const phone = createPhone(server, await server.call("createPolicyholder"));
+  const { multiSet } = phone.storage;
+  let batchCount = 0;
+  phone.storage.multiSet = (pairs) =>
+    pairs.some(([, value]) => value.includes("importId")) && ++batchCount > 1 ? new Promise(() => {}) : multiSet(pairs);
+  await openTransferScreen(phone, /^Import from another app/);
+  const rows = Array.from({ length: 1500 }, (_, index) => `2024-04-23,${index + 1}`);
+  await chooseFile(phone, ["tanggal,biaya", ...rows].join("\n"));
+
+  fireEvent.press(await screen.findByLabelText("Import 1,500 expenses"));
+
+  expect(await screen.findByText(/^1,000 of 1,500 saved/)).toBeOnTheScreen();
 });
 
 it("undoes an import after a restart", async () => {

@@ -16,7 +16,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useReminders, useSyncState } from "@/hooks/useSyncedRecords";
 import { useToast } from "@/hooks/useToast";
-import { NOTICE_DAY_CHOICES, type Reminder } from "@/lib/domain/reminder";
+import type { Reminder } from "@/lib/domain/reminder";
 import { getUrgency, type Urgency } from "@/lib/domain/reminderSchedule";
 import { suggestPlateReplacement } from "@/lib/domain/reminderSuggestions";
 import type { ScreenProps } from "@/navigation/types";
@@ -56,7 +56,7 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
   const { t } = useTranslation(["reminders", "common"]);
   const now = useNow();
   const showToast = useToast();
-  const { describeInterval, describeNextNotice } = useReminderText();
+  const { describeInterval, describeNextNotice, describeNoticeDays } = useReminderText();
   const { saveReminder, deleteReminder } = useReminderActions();
   const { data: vehicles } = useVehicles();
   const reminders = useReminders();
@@ -68,8 +68,6 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
   const { policyId } = reminder;
   const vehicle = vehicles?.find(({ id }) => id === reminder.vehicleId);
   const plateSuggestion = suggestPlateReplacement(reminders, reminder);
-  const noticeDays = NOTICE_DAY_CHOICES.filter((day) => reminder.noticeDays.includes(day));
-  const noticeSummary = t("notices.summary", { count: noticeDays[0] ?? 0, days: noticeDays.join(", ") });
 
   const deleteWithUndo = async (): Promise<void> => {
     navigation.goBack();
@@ -99,7 +97,7 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
         <Row
           icon="bell"
           tone="warning"
-          title={noticeDays.length > 0 ? noticeSummary : t("detail.notifications")}
+          title={describeNoticeDays(reminder.noticeDays)}
           detail={describeNextNotice(reminder, now)}
         />
         {policyId ? (

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useVehicles } from "@/hooks/queries/vehicles";
 import { useFormat } from "@/hooks/useFormat";
-import type { Reminder } from "@/lib/domain/reminder";
+import { NOTICE_DAY_CHOICES, type NoticeDay, type Reminder } from "@/lib/domain/reminder";
 import { countDaysUntil, listFutureNotices } from "@/lib/domain/reminderSchedule";
 
 const MAX_SHOWN_DAY_COUNT = 90;
@@ -11,6 +11,7 @@ interface ReminderText {
   /** Such as "2 days overdue" or "In 5 months". */
   describeDueDate(dueDate: string, now: Date): string;
   describeNextNotice(reminder: Pick<Reminder, "dueDate" | "noticeDays">, now: Date): string;
+  describeNoticeDays(noticeDays: NoticeDay[]): string;
   describeInterval(repeatMonths: number | null): string;
   getVehicleModel(vehicleId: string | null): string | undefined;
 }
@@ -34,6 +35,13 @@ export function useReminderText(): ReminderText {
       const [notice] = listFutureNotices(reminder, now);
       if (notice) return t("notices.next", { date: formatDate(notice.fireAt) });
       return t(reminder.noticeDays.length === 0 ? "notices.noneChosen" : "notices.noneLeft");
+    },
+    describeNoticeDays(noticeDays) {
+      const days = NOTICE_DAY_CHOICES.filter((day) => noticeDays.includes(day));
+      const lastDay = days.pop();
+      if (lastDay === undefined) return t("detail.notifications");
+      if (days.length === 0) return t("notices.single", { count: lastDay });
+      return t("notices.several", { days: days.join(", "), lastDay });
     },
     describeInterval(repeatMonths) {
       if (repeatMonths === null) return t("detail.noRepeat");

@@ -72,8 +72,9 @@ export const reminders = {
   notices: {
     days_one: "{{count}} day",
     days_other: "{{count}} days",
-    summary_one: "{{days}} day before",
-    summary_other: "{{days}} days before",
+    single_one: "{{count}} day before",
+    single_other: "{{count}} days before",
+    several: "{{days}} and {{lastDay}} days before",
     next: "Next on {{date}}, at about 09:00",
     noneChosen: "No notification. It shows only in the app.",
     noneLeft: "The notice days have passed. It shows only in the app.",

@@ -74,8 +74,9 @@ export const reminders: typeof en = {
   notices: {
     days_one: "{{count}} hari",
     days_other: "{{count}} hari",
-    summary_one: "{{days}} hari sebelumnya",
-    summary_other: "{{days}} hari sebelumnya",
+    single_one: "{{count}} hari sebelumnya",
+    single_other: "{{count}} hari sebelumnya",
+    several: "{{days}} dan {{lastDay}} hari sebelumnya",
     next: "Berikutnya {{date}}, sekitar pukul 09.00",
     noneChosen: "Tanpa notifikasi. Hanya tampil di aplikasi.",
     noneLeft: "Hari pemberitahuan sudah lewat. Hanya tampil di aplikasi.",
