@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { getTint, radii, sizes, spacing, type Tone } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
 import { useAdapters } from "@/hooks/useServices";
@@ -20,14 +21,23 @@ interface BannerProps {
 
 export function Banner({ message, tone = "primary", icon = "info", action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isActionBelow = useHasLargeText();
   return (
-    <Inline aria-live="polite" style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}>
+    <Inline
+      isWrapping={isActionBelow}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}
+    >
       <Icon name={icon} size={16} tone={tone} />
       <AppText variant="small" tone={tone} style={styles.message}>
         {message}
       </AppText>
       {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable
+          label={action.label}
+          onPress={action.onPress}
+          style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionBeside]}
+        >
           <AppText variant="smallStrong" tone={tone} isCentered style={styles.actionLabel}>
             {action.label}
           </AppText>
@@ -56,6 +66,8 @@ export function NotificationPermissionBanner({ message }: { message: string }): 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.field },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: "35%", justifyContent: "center" },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+  actionBeside: { maxWidth: "35%" },
+  actionBelow: { width: "100%", alignItems: "flex-end", marginTop: -spacing.lg, paddingBottom: spacing.sm },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { floatingShadow, getTint, radii, sizes, spacing, type Tone } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTheme } from "@/hooks/useTheme";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { AppText } from "./AppText";
@@ -94,7 +95,7 @@ export function ChoiceTiles<Value extends string>({
   columnCount = 3,
 }: ChoicesProps<Value> & { columnCount?: 2 | 3 }): ReactElement {
   const { colors } = useTheme();
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
+  const hasLargeText = useHasLargeText();
   const flexBasis = columnCount === 2 || hasLargeText ? "40%" : "28%";
   return (
     <Inline isWrapping align="stretch" role="radiogroup">
@@ -128,8 +129,15 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoicesProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
-    <Inline gap="xs" align="stretch" role="tablist" style={[styles.segments, { backgroundColor: colors.surface }]}>
+    <Inline
+      gap="xs"
+      align="stretch"
+      isWrapping={hasLargeText}
+      role="tablist"
+      style={[styles.segments, { backgroundColor: colors.surface }]}
+    >
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         return (
@@ -139,7 +147,11 @@ export function SegmentedControl<Value extends string>({
             label={choice.label}
             isSelected={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+            style={[
+              styles.segment,
+              hasLargeText ? styles.fittedSegment : styles.equalSegment,
+              isSelected && { backgroundColor: colors.primary },
+            ]}
           >
             <AppText variant="smallStrong" color={isSelected ? colors.onPrimary : colors.neutral} isCentered>
               {choice.label}
@@ -172,9 +184,10 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.card,
   },
-  segments: { padding: spacing.xs, borderRadius: radii.pill },
+  segments: { padding: spacing.xs, borderRadius: sizes.touchTarget / 2 + spacing.xs },
+  equalSegment: { flex: 1 },
+  fittedSegment: { flexGrow: 1 },
   segment: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: "center",
     paddingHorizontal: spacing.sm,

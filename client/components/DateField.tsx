@@ -6,6 +6,7 @@ import { DatePickerModal, TimePickerModal } from "react-native-paper-dates";
 import { useFormat, useLanguage } from "@/hooks/useFormat";
 import { getLocalDate } from "@/lib/i18n/format";
 import { PickerField, type FieldProps } from "./Field";
+import { PICKER_LOCALES } from "./PickerTheme";
 
 /** All dates are `YYYY-MM-DD`. */
 interface DateChoiceProps {
@@ -30,7 +31,7 @@ export function DatePicker({
     <DatePickerModal
       visible
       mode="single"
-      locale={useLanguage()}
+      locale={PICKER_LOCALES[useLanguage()]}
       label={label}
       saveLabel={t("done")}
       startWeekOnMonday
@@ -105,7 +106,7 @@ export function TimeField({
           visible
           use24HourClock
           {...{ hours, minutes }}
-          locale={language}
+          locale={PICKER_LOCALES[language]}
           label={fieldProps.label}
           confirmLabel={t("done")}
           cancelLabel={t("cancel")}

@@ -17,6 +17,12 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement {
     else navigation.dispatch(action);
   });
 
+  function discardInput(): void {
+    // On iOS the screen stays mounted during its transition, and an open sheet would cover that.
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
@@ -25,7 +31,7 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement {
       confirmLabel={t("discard.confirm")}
       cancelLabel={t("discard.keep")}
       onClose={() => setBlockedAction(null)}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardInput}
     />
   );
 }

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
-import { en, id, registerTranslation } from "react-native-paper-dates";
+import { enGB, id, registerTranslation } from "react-native-paper-dates";
 import { fixedColors, fonts, getTint } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 
-registerTranslation("en", en);
-registerTranslation("id", id);
+/** British English puts the day first, as the rest of the app does. */
+export const PICKER_LOCALES = { en: "en-GB", id: "id" } as const;
+
+registerTranslation(PICKER_LOCALES.en, enGB);
+registerTranslation(PICKER_LOCALES.id, id);
 
 const PICKER_FONTS = configureFonts({ config: { fontFamily: fonts.medium, fontWeight: "normal" } });
 

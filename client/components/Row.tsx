@@ -1,10 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, Switch, View } from "react-native";
 import { fixedColors, radii, spacing, type Tone } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon, IconTile, type IconName } from "./Icon";
-import { Stack } from "./Stack";
 import { Touchable } from "./Touchable";
 
 export interface RowProps {
@@ -34,10 +34,12 @@ export function Row({
   label,
   onPress,
 }: RowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const rowStyle = [styles.row, hasLargeText && styles.wrappingRow];
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Stack isFlexible>
+      <View style={hasLargeText ? styles.wrappingText : styles.text}>
         <AppText variant="bodyMedium">{title}</AppText>
         {detail ? (
           <AppText variant="caption" tone="neutral">
@@ -45,17 +47,17 @@ export function Row({
           </AppText>
         ) : null}
         {children}
-      </Stack>
+      </View>
       {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
+        <View style={[styles.trailing, hasLargeText && styles.wrappingTrailing]}>{trailing}</View>
       ) : (
         onPress && <Icon name="chevron-right" size={18} tone="neutral" />
       )}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable label={label ?? [title, detail].filter(Boolean).join(", ")} onPress={onPress} style={styles.row}>
+    <Touchable label={label ?? [title, detail].filter(Boolean).join(", ")} onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -131,7 +133,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md - 2,
   },
+  text: { flex: 1 },
   trailing: { maxWidth: "45%", alignItems: "flex-end" },
+  // With large text, a wide trailing value moves to its own line, and a switch or icon stays.
+  wrappingRow: { flexWrap: "wrap", rowGap: spacing.xs },
+  wrappingText: { flexGrow: 1, flexBasis: "55%" },
+  wrappingTrailing: { maxWidth: "100%", marginLeft: "auto" },
   divided: { borderTopWidth: 1 },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },

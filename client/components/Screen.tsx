@@ -19,7 +19,6 @@ export function Screen({ gap = "md", contentKey, children, ...frameProps }: Scre
         <KeyboardAwareScrollView
           key={contentKey}
           bottomOffset={footerHeight + spacing.xxxl}
-          extraKeyboardSpace={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[contentStyle, { flexGrow: 1, gap: spacing[gap] }]}

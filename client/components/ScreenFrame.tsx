@@ -3,6 +3,7 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode } from "re
 import { RefreshControl, StyleSheet, View, type RefreshControlProps, type ViewStyle } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { spacing } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useTheme } from "@/hooks/useTheme";
@@ -106,9 +107,10 @@ export function LargeTitle({
   eyebrow?: string;
   children?: ReactNode;
 }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Inline style={styles.largeTitle}>
-      <Stack isFlexible>
+    <Inline isWrapping={hasLargeText} style={styles.largeTitle}>
+      <Stack isFlexible={!hasLargeText} style={hasLargeText && styles.wrappingTitle}>
         {eyebrow && (
           <AppText variant="caption" tone="neutral">
             {eyebrow}
@@ -126,5 +128,6 @@ export function LargeTitle({
 const styles = StyleSheet.create({
   floatingAction: { position: "absolute", right: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  wrappingTitle: { flexGrow: 1, maxWidth: "100%" },
   largeTitle: { minHeight: 48 },
 });

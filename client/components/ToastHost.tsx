@@ -7,11 +7,12 @@ import { useServices } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { Inline } from "./Stack";
+import { Inline, Stack } from "./Stack";
 import { Touchable } from "./Touchable";
 
 const DURATION_MS = 4500;
-const DURATION_WITH_ACTIONS_MS = 9000;
+const LONG_DURATION_MS = 9000;
+const MAX_PREVIEW_LINE_COUNT = 4;
 const HEADER_CLEARANCE = 52;
 
 /** Toasts appear under the header, where neither the keyboard nor a pinned button is. */
@@ -29,10 +30,10 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join(". "));
     const timer = setTimeout(
       () => toastStore.setState({ toast: null }),
-      toast.actions ? DURATION_WITH_ACTIONS_MS : DURATION_MS,
+      toast.actions || toast.title ? LONG_DURATION_MS : DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toastStore, toast]);
@@ -54,9 +55,12 @@ export function ToastHost(): ReactElement | null {
     >
       <Inline style={styles.message}>
         <Icon name={toast.isError ? "alert-circle" : "info"} size={18} color={accentColor} />
-        <AppText variant="small" style={styles.text}>
-          {toast.message}
-        </AppText>
+        <Stack isFlexible>
+          {toast.title && <AppText variant="smallStrong">{toast.title}</AppText>}
+          <AppText variant="small" numberOfLines={toast.title ? MAX_PREVIEW_LINE_COUNT : undefined}>
+            {toast.message}
+          </AppText>
+        </Stack>
       </Inline>
       {toast.actions?.map(({ label, onPress }) => (
         <Touchable
@@ -93,6 +97,5 @@ const styles = StyleSheet.create({
     ...floatingShadow,
   },
   message: { flexGrow: 1, flexBasis: 180, paddingVertical: spacing.md },
-  text: { flex: 1 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
 });

@@ -23,7 +23,7 @@ export function usePushNotifications(accessToken: string): void {
       void queryClient.invalidateQueries({ queryKey: [QUERY_KEY_ROOTS[notification.kind]] });
       if (notification.isSilent) return;
       if ((await notifications.getPermission()) === "granted") await notifications.show(notification);
-      else showToast({ message: notification.title });
+      else showToast({ title: notification.title, message: notification.body });
     });
     pushGateway.register(accessToken);
     void backgroundTasks.setNotificationFetchEnabled(true);

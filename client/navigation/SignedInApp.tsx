@@ -2,6 +2,7 @@ import { useNavigationContainerRef } from "@react-navigation/native";
 import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState, type ReactElement } from "react";
+import { useDeletionCheck } from "@/hooks/queries/accountDeletion";
 import { usePushNotifications } from "@/hooks/usePushNotifications";
 import { AccountContext, useAdapters, useServices } from "@/hooks/useServices";
 import { createPersistOptions } from "@/lib/api/queryClient";
@@ -23,6 +24,7 @@ function SignedInNavigation({ session }: { session: Session }): ReactElement {
   const navigation = useNavigationContainerRef<RootRouteParams>();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   usePushNotifications(session.accessToken);
+  useDeletionCheck();
   useEffect(() => {
     if (isNavigationReady) return notifications.onOpen((target) => openNotificationTarget(navigation, target));
   }, [isNavigationReady, notifications, navigation]);

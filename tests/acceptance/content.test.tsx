@@ -22,6 +22,20 @@ async function launchAsDriver() {
   return phone;
 }
 
+async function publishMessage() {
+  await server.requestAs(await server.call("createStaff"), "POST", "/staff/content", {
+    id: randomUUID(),
+    kind: "message",
+    title: "Offer",
+    body: "Details",
+    publication: "now",
+    imageId: null,
+    scheduledAt: null,
+    expiresAt: null,
+    event: null,
+  });
+}
+
 it("acceptance check 12: opening a message lowers the unread count, and a deleted message stays gone", async () => {
   await server.call("createContentItem", { title: "Free flood check" });
   await server.call("createContentItem", { title: "Renew early" });
@@ -44,17 +58,7 @@ it("acceptance check 12: opening a message lowers the unread count, and a delete
 it("updates Home's count when staff publish a message", async () => {
   await waitForPushSubscription(await launchAsDriver());
 
-  await server.requestAs(await server.call("createStaff"), "POST", "/staff/content", {
-    id: randomUUID(),
-    kind: "message",
-    title: "Offer",
-    body: "Details",
-    publication: "now",
-    imageId: null,
-    scheduledAt: null,
-    expiresAt: null,
-    event: null,
-  });
+  await publishMessage();
 
   expect(await screen.findByLabelText("Inbox, 1 unread message")).toBeOnTheScreen();
 });
@@ -107,4 +111,15 @@ it("opens a loaded article offline after a restart", async () => {
 
   expect(await screen.findByText(/^Published /)).toBeOnTheScreen();
   expect(screen.getByText("Turn around.")).toBeOnTheScreen();
+});
+
+it("shows a notification's title and body in a toast without permission", async () => {
+  const phone = await launchAsDriver();
+  phone.notifications.permission = "blocked";
+  await waitForPushSubscription(phone);
+
+  await publishMessage();
+
+  expect(await screen.findByText("Offer")).toBeOnTheScreen();
+  expect(screen.getByText("Details")).toBeOnTheScreen();
 });

@@ -135,3 +135,15 @@ it("sends an unsynced expense when its owner signs in again", async () => {
 
   await waitForServerExpenses(driver.id, [{ amount: 150_000 }]);
 });
+
+it("keeps an unsynced expense through a 401, and sends it after the next sign-in", async () => {
+  const { driver, restoreSync } = await createUnsyncedExpense();
+  await server.requestAs(driver, "DELETE", "/auth/session");
+  restoreSync();
+  await pressControl("Retry");
+  await screen.findByText("Forgot password?");
+
+  await signInToExpenses(driver);
+
+  await waitForServerExpenses(driver.id, [{ amount: 150_000 }]);
+});

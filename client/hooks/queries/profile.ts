@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useAccount, useSession } from "@/hooks/useServices";
+import { useAccount } from "@/hooks/useServices";
 import { readData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 
@@ -31,19 +31,5 @@ export function useChangePassword() {
   const { api } = useAccount();
   return useMutation({
     mutationFn: (body: { password: string; newPassword: string }) => api.PUT("/me/password", { body }),
-  });
-}
-
-export function useRequestDeletionCode() {
-  const { api } = useAccount();
-  return useMutation({ mutationFn: () => api.POST("/me/deletion-code") });
-}
-
-export function useDeleteAccount() {
-  const { api } = useAccount();
-  const { endSession } = useSession();
-  return useMutation({
-    mutationFn: (body: { password: string } | { code: string }) => api.POST("/me/deletion", { body }),
-    onSuccess: () => endSession("account_deleted"),
   });
 }

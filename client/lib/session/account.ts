@@ -3,6 +3,7 @@ import type { Adapters, KeyValueStorage } from "@/lib/adapters/types";
 import { createApiClient, type ApiClient } from "@/lib/api/client";
 import { createActiveVehicleStore, type ActiveVehicleStore } from "@/lib/stores/activeVehicle";
 import type { Session, SessionState } from "@/lib/stores/session";
+import { createAccountDeletion, type AccountDeletion } from "./accountDeletion";
 import { createAccountPhotos, type AccountPhotos } from "./accountPhotos";
 import { createAccountStorage } from "./accountStorage";
 
@@ -12,25 +13,29 @@ export interface Account {
   api: ApiClient;
   storage: KeyValueStorage;
   photos: AccountPhotos;
+  deletion: AccountDeletion;
   activeVehicleStore: ActiveVehicleStore;
 }
 
 export function createAccount(adapters: Adapters, sessionStore: StoreApi<SessionState>, session: Session): Account {
   const { userId, accessToken } = session;
   const isCurrentSession = (): boolean => sessionStore.getState().session === session;
+  const storage = createAccountStorage(adapters.storage, userId, isCurrentSession);
+  const deletion = createAccountDeletion(storage);
   const credentials = {
     accessToken,
-    onUnauthenticated() {
-      if (isCurrentSession()) void sessionStore.getState().endSession("expired");
+    async onUnauthenticated() {
+      const reason = (await deletion.isUnconfirmed()) ? "account_deleted" : "expired";
+      if (isCurrentSession()) await sessionStore.getState().endSession(reason);
     },
   };
-  const storage = createAccountStorage(adapters.storage, userId, isCurrentSession);
 
   return {
     userId,
     api: createApiClient(adapters, credentials),
     storage,
     photos: createAccountPhotos(adapters, userId, credentials),
+    deletion,
     activeVehicleStore: createActiveVehicleStore(storage),
   };
 }

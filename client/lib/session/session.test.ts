@@ -28,6 +28,13 @@ it("ignores a keychain session that survived a reinstall", async () => {
   expect(await loadSession(adapters)).toBeNull();
 });
 
+it("starts signed out when the keychain cannot be read", async () => {
+  const { adapters } = await signIn();
+  adapters.secureStorage.getItem = () => Promise.reject(new Error("Could not decrypt the value"));
+
+  expect((await createSessionStore(adapters)).getState().session).toBeNull();
+});
+
 it.each([
   ["expired", "draft"],
   ["signed_out", "draft"],

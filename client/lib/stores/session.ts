@@ -38,18 +38,19 @@ export async function loadSession({
 async function clearDeviceData(adapters: Adapters, userId: string, reason: SessionEndReason): Promise<void> {
   const accountStorage = createAccountStorage(adapters.storage, userId);
   await adapters.secureStorage.removeItem(SESSION_KEY);
-  await adapters.notifications.clearAll();
   if (reason === "signed_out") await accountStorage.removeItem(QUERY_CACHE_KEY);
   if (reason === "account_deleted") {
     await accountStorage.multiRemove(await accountStorage.getAllKeys());
     deleteAccountPhotos(adapters, userId);
   }
+  await adapters.notifications.clearAll();
   await adapters.photoFiles.clearDownloadCache();
   await adapters.backgroundTasks.setNotificationFetchEnabled(false);
 }
 
 export async function createSessionStore(adapters: Adapters): Promise<StoreApi<SessionState>> {
-  const storedSession = await loadSession(adapters);
+  // An unreadable keychain leads to Sign in. A rejection would leave the app on its splash screen.
+  const storedSession = await loadSession(adapters).catch(() => null);
   return createStore<SessionState>((set, get) => ({
     session: storedSession,
     endReason: null,

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand";
 
 export interface Toast {
+  title?: string;
   message: string;
   isError?: boolean;
   actions?: { label: string; onPress(): void }[];

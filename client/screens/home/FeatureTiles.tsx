@@ -1,17 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { IconTile, type IconName } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { spacing, type Tone } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 
 export function FeatureTiles(): ReactElement {
   const { t } = useTranslation("home");
   const { navigate } = useNavigation();
-  const width = useWindowDimensions().fontScale > 1.3 ? "50%" : "25%";
+  const width = useHasLargeText() ? "50%" : "25%";
   const tiles: { label: string; icon: IconName; tone: Tone; onPress(): void }[] = [
     { label: t("tiles.claim"), icon: "camera", tone: "primary", onPress: () => navigate("ClaimStart") },
     { label: t("tiles.roadside"), icon: "tow-truck", tone: "danger", onPress: () => navigate("Roadside") },

@@ -5,7 +5,7 @@ import { PasswordField } from "@/components/AccountFields";
 import { Button } from "@/components/Button";
 import { CodeField } from "@/components/CodeField";
 import { Sheet } from "@/components/Sheet";
-import { useDeleteAccount, useRequestDeletionCode } from "@/hooks/queries/profile";
+import { useDeleteAccount, useRequestDeletionCode } from "@/hooks/queries/accountDeletion";
 import { useFieldErrorHandler } from "@/hooks/useErrorText";
 
 /** Takes the password or an e-mailed code, and deletes the account. */

@@ -12,12 +12,13 @@ import { SummaryBody, SummaryCard, SummaryLabel, SummaryTitle } from "@/componen
 import { useProfile, useUpdateProfile, type Profile } from "@/hooks/queries/profile";
 import { useFieldErrorHandler } from "@/hooks/useErrorText";
 import { useToast } from "@/hooks/useToast";
+import { formatPhone } from "@/lib/i18n/format";
 
 function ProfileForm({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(["settings", "auth", "common"]);
   const showToast = useToast();
   const leaveForm = useLeaveForm();
-  const form = useForm({ defaultValues: { name: profile.name, phone: profile.phone } });
+  const form = useForm({ defaultValues: { name: profile.name, phone: formatPhone(profile.phone) } });
   const { isDirty } = useFormState({ control: form.control });
   const onError = useFieldErrorHandler(form);
   const updateProfile = useUpdateProfile();
