@@ -4,6 +4,11 @@ import { defineConfig } from "vite";
 export default defineConfig({
   base: "/console/",
   plugins: [react()],
-  // The content security policy allows no data: font.
-  build: { outDir: "../dist/console", emptyOutDir: true, assetsInlineLimit: 0 },
+  build: {
+    outDir: "../dist/console",
+    emptyOutDir: true,
+    // The content security policy allows no data: font.
+    assetsInlineLimit: 0,
+    rolldownOptions: { output: { codeSplitting: { groups: [{ name: "react-dom", test: /node_modules.react-dom/ }] } } },
+  },
 });

@@ -196,7 +196,8 @@ CREATE TABLE "insurer_locations" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"time_zone" text NOT NULL,
-	"is_archived" boolean DEFAULT false NOT NULL
+	"is_archived" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (

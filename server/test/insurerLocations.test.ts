@@ -43,14 +43,14 @@ it("filters locations by kind", async () => {
 it("lists an archived location only on request", async () => {
   const { id } = await createInsurerLocation(server);
 
-  await staffClient.put(`/staff/locations/${id}`).send({ ...LOCATION, isArchived: true });
+  await staffClient.put(`/staff/locations/${id}`).send({ ...LOCATION, isArchived: true, version: 1 });
 
   expect(await listLocationIds()).not.toContain(id);
   expect(await listLocationIds({ status: "archived" })).toEqual([id]);
 });
 
 it("responds with 404 to an edit of an unknown location", async () => {
-  const response = await staffClient.put(`/staff/locations/${randomUUID()}`).send(LOCATION);
+  const response = await staffClient.put(`/staff/locations/${randomUUID()}`).send({ ...LOCATION, version: 1 });
 
   expect(response.status).toBe(404);
 });

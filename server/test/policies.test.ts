@@ -142,7 +142,7 @@ describe("registry", () => {
     const staff = await requestAsStaff();
     const [policy, otherPolicy] = [await createPolicy(server), await createPolicy(server)];
 
-    const response = await staff.put(`/staff/policies/${policy.id}`).send(otherPolicy);
+    const response = await staff.put(`/staff/policies/${policy.id}`).send({ ...otherPolicy, original: policy });
 
     expect(response.body.code).toBe("policy_number_taken");
   });
@@ -171,7 +171,9 @@ describe("registry", () => {
     const staff = await requestAsStaff();
     const { id, period } = await createPolicy(server, PERIOD);
 
-    await staff.put(`/staff/policies/${id}/periods/${period.id}`).send({ ...PERIOD, extensions: ["flood"] });
+    await staff
+      .put(`/staff/policies/${id}/periods/${period.id}`)
+      .send({ ...PERIOD, extensions: ["flood"], original: period });
 
     expect((await staff.get(`/staff/policies/${id}`)).body.periods).toMatchObject([{ extensions: ["flood"] }]);
   });

@@ -121,6 +121,7 @@ describe("rejected rows", () => {
     ["endDate", "01/01/2020"],
     ["coverage", "Gold"],
     ["sumInsured", "150 juta"],
+    ["sumInsured", "150.000.000.00"],
     ["deductible", ""],
     ["extensions", "Flood, Hail"],
   ])("names the spreadsheet row and the column %s for %j", async (column, value) => {

@@ -71,3 +71,15 @@ test("unlinking removes the policy from the driver's API", async ({ page, server
 
   expect(await server.requestAs(driver, "GET", "/policies")).toEqual([]);
 });
+
+test("an edit that a colleague overtook shows a conflict", async ({ page, server, staff }) => {
+  const original = await server.call("createPolicy");
+  await page.goto(`/console/policies?policy=${original.id}`);
+  await page.getByRole("button", { name: "Edit policy" }).click();
+  await page.getByRole("dialog").getByLabel("Holder").fill("My holder");
+  await server.requestAs(staff, "PUT", `/staff/policies/${original.id}`, { ...original, plate: "D 9 ZZ", original });
+
+  await page.getByRole("button", { name: "Save policy" }).click();
+
+  await expect(page.getByRole("alert")).toContainText("A colleague changed this policy");
+});

@@ -30,9 +30,11 @@ test("signing out returns to the sign-in page", async ({ page, staff }) => {
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
 });
 
-test("the sign-in page has no serious accessibility violation", async ({ page }) => {
+test("the sign-in page has no serious accessibility violation in either scheme", async ({ page }) => {
   await page.goto("/console");
   await page.getByLabel("Password").waitFor();
+  const lightViolations = await listSeriousViolations(page);
+  await page.emulateMedia({ colorScheme: "dark" });
 
-  expect(await listSeriousViolations(page)).toEqual([]);
+  expect([...lightViolations, ...(await listSeriousViolations(page))]).toEqual([]);
 });

@@ -21,6 +21,10 @@ const COMMON_MESSAGES: ErrorMessages = {
   invalid_plate: "Enter a plate, such as B 1234 ABC.",
 };
 
+export function isNotFound(error: Error | null): boolean {
+  return error instanceof ApiError && error.problem.status === 404;
+}
+
 function findMessage(code: string, messages: ErrorMessages): string | undefined {
   return messages[code] ?? COMMON_MESSAGES[code];
 }

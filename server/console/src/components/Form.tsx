@@ -16,6 +16,8 @@ const FieldErrorsContext = createContext<Record<string, string>>({});
 
 export interface FormValues {
   getText(name: string): string;
+  /** Unlike `getText`, this keeps leading and trailing spaces. */
+  getRawText(name: string): string;
   getList(name: string): string[];
 }
 
@@ -52,6 +54,7 @@ export function Form({
     try {
       await onSubmit({
         getText: (name) => String(data.get(name) ?? "").trim(),
+        getRawText: (name) => String(data.get(name) ?? ""),
         getList: (name) => data.getAll(name).map(String),
       });
       form.reset();

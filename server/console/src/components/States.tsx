@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { CloudOff, type Icon } from "react-feather";
-import { describeError } from "../api/errors";
+import { CloudOff, Slash, type Icon } from "react-feather";
+import { describeError, isNotFound } from "../api/errors";
 import { Button } from "./Button";
+import { ErrorNotice } from "./Notice";
 
 export function EmptyState({
   icon: Icon,
@@ -44,10 +45,28 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactElem
 
 interface QueryContentProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  /** Why the record can be gone. */
+  notFoundMessage?: string;
   children(data: Data): ReactNode;
 }
 
-export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <SkeletonRows />;
+export function QueryContent<Data>({
+  query: { data, error, refetch },
+  notFoundMessage = "It was deleted, or the link is wrong.",
+  children,
+}: QueryContentProps<Data>): ReactElement {
+  if (isNotFound(error)) {
+    return (
+      <EmptyState icon={Slash} title="This no longer exists">
+        <p role="alert">{notFoundMessage}</p>
+      </EmptyState>
+    );
+  }
+  if (data === undefined) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+  return (
+    <>
+      <ErrorNotice error={error} />
+      {children(data)}
+    </>
+  );
 }

@@ -18,7 +18,9 @@ export function SignInPage(): ReactElement {
         <h1>Sign in</h1>
         <Form
           submitLabel="Sign in"
-          onSubmit={({ getText }) => signIn.mutateAsync({ email: getText("email"), password: getText("password") })}
+          onSubmit={({ getText, getRawText }) =>
+            signIn.mutateAsync({ email: getText("email"), password: getRawText("password") })
+          }
         >
           <TextField label="Work e-mail" name="email" type="email" autoComplete="username" required autoFocus />
           <TextField label="Password" name="password" type="password" autoComplete="current-password" required />

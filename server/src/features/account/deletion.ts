@@ -1,14 +1,29 @@
 import { eq, sql } from "drizzle-orm";
+import type { Database } from "../../db/database";
 import { revokeAccessTokens } from "../auth/accessTokens";
 import type { RequestContext } from "../auth/attemptLimits";
 import { verifyCode } from "../auth/codes";
 import { oneTimeCodes } from "../auth/tables";
-import { leaveAllGroups } from "../groups/membership";
+import { claims } from "../claims/tables";
+import { leaveAllGroups, lockGroupsOfMember } from "../groups/membership";
 import { releasePhotos } from "../photos/service";
 import { photos } from "../photos/tables";
+import { lockRegistry } from "../policies/registry";
 import { closeRequestsForAccountDeletion } from "../roadside/lifecycle";
 import { confirmPassword, getUser } from "./service";
 import { users } from "./tables";
+
+/** Other transactions lock policies, claims and groups before the user's row. The same order prevents a deadlock. */
+async function lockSharedRecords(db: Database, userId: string): Promise<void> {
+  await lockRegistry(db);
+  await db
+    .select({ id: claims.id })
+    .from(claims)
+    .where(eq(claims.userId, userId))
+    .orderBy(claims.id)
+    .for("no key update");
+  await lockGroupsOfMember(db, userId);
+}
 
 /** Foreign keys delete the user's other records, free their policies and detach their claims. */
 export async function deleteUser(
@@ -22,6 +37,7 @@ export async function deleteUser(
 
   await context.db.transaction(async (db) => {
     const transactionContext = { ...context, db };
+    await lockSharedRecords(db, userId);
     await closeRequestsForAccountDeletion(transactionContext, userId);
     await leaveAllGroups(transactionContext, userId);
     await releasePhotos(

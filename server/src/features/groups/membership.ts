@@ -36,8 +36,7 @@ export async function deleteMembership(db: Database, group: FriendGroup, userId:
   else await db.delete(friendGroups).where(eq(friendGroups.id, group.id));
 }
 
-/** Call this in the transaction that deletes the account. */
-export async function leaveAllGroups({ db }: Pick<Context, "db">, userId: string): Promise<void> {
+export async function lockGroupsOfMember(db: Database, userId: string): Promise<FriendGroup[]> {
   const rows = await db
     .select({ group: friendGroups })
     .from(friendGroups)
@@ -45,5 +44,10 @@ export async function leaveAllGroups({ db }: Pick<Context, "db">, userId: string
     .where(eq(memberships.userId, userId))
     .orderBy(friendGroups.id)
     .for("update", { of: friendGroups });
-  for (const { group } of rows) await deleteMembership(db, group, userId);
+  return rows.map(({ group }) => group);
+}
+
+/** Call this in the transaction that deletes the account. */
+export async function leaveAllGroups({ db }: Pick<Context, "db">, userId: string): Promise<void> {
+  for (const group of await lockGroupsOfMember(db, userId)) await deleteMembership(db, group, userId);
 }

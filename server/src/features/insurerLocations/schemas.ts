@@ -16,6 +16,7 @@ export const insurerLocationSchema = z
     lng: z.number(),
     timeZone: z.enum(TIME_ZONES),
     isArchived: z.boolean(),
+    version: z.number(),
   })
   .meta({ id: "InsurerLocation" });
 

@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 import { getOnlyRow } from "../../db/database";
-import { createNotFoundError } from "../../http/errors";
+import { ApiError, createNotFoundError } from "../../http/errors";
 import { defineRoute } from "../../http/route";
 import { idParamsSchema } from "../../http/schemas";
 import { insurerLocationInputSchema, insurerLocationKindSchema, insurerLocationSchema } from "./schemas";
@@ -47,16 +47,22 @@ const updateInsurerLocation = defineRoute({
   path: "/staff/locations/:id",
   access: "staff",
   params: idParamsSchema,
-  body: insurerLocationInputSchema,
+  body: insurerLocationInputSchema.extend({ version: z.int().min(1).max(1_000_000_000) }),
   result: insurerLocationSchema,
   async handle({ db, params, body }) {
+    const isLocation = eq(insurerLocations.id, params.id);
     const [location] = await db
       .update(insurerLocations)
-      .set(body)
-      .where(eq(insurerLocations.id, params.id))
+      .set({ ...body, version: body.version + 1 })
+      .where(and(isLocation, eq(insurerLocations.version, body.version)))
       .returning();
-    if (!location) throw createNotFoundError("Insurer location", params.id);
-    return location;
+    if (location) return location;
+    if ((await db.$count(insurerLocations, isLocation)) === 0) throw createNotFoundError("Insurer location", params.id);
+    throw new ApiError(
+      409,
+      "version_conflict",
+      `Insurer location has changed: id=${params.id} version=${body.version}`,
+    );
   },
 });
 

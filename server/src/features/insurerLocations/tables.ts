@@ -1,4 +1,4 @@
-import { boolean, doublePrecision, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, doublePrecision, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { TIME_ZONES } from "../../domain/calendar";
 
 export const INSURER_LOCATION_KINDS = ["branch", "service_center", "workshop"] as const;
@@ -15,4 +15,6 @@ export const insurerLocations = pgTable("insurer_locations", {
   timeZone: text({ enum: TIME_ZONES }).notNull(),
   /** An archived location stays in old claims, and is offered nowhere. */
   isArchived: boolean().notNull().default(false),
+  /** Counts edits, so that a stale one is refused. */
+  version: integer().notNull().default(1),
 });

@@ -4,7 +4,7 @@ import type { Context } from "../../http/route";
 import { enqueueJob } from "../../jobs/job";
 import { sendEmailJob } from "../../jobs/sendEmail";
 import { users, type Language } from "../account/tables";
-import { ALL_USERS, wakeSockets } from "./channel";
+import { ALL_USERS, WAKE_CHANNEL, wakeSockets } from "./channel";
 import { notifications, type NotificationKind } from "./tables";
 
 export interface NotificationText {
@@ -52,6 +52,25 @@ export async function notifyUser(
     .values({ userId, sequence: user.notificationSequence, kind, targetId, title, body, isSilent, createdAt: now });
   if (kind === "claim" && !isSilent) await enqueueJob(db, sendEmailJob, { to: user.email, subject: title, text: body });
   await wakeSockets(db, userId);
+}
+
+/** The set-based form of `notifyUser` without text. A user with several targets gets the notification of one. */
+export async function notifyUsersSilently(
+  { db, now }: NotificationContext,
+  kind: NotificationKind,
+  targets: Pick<UserNotification, "userId" | "targetId">[],
+): Promise<void> {
+  await db.execute(sql`
+    with recipients as (
+      update users set notification_sequence = notification_sequence + 1
+      from jsonb_to_recordset(${JSON.stringify(targets)}) as targets("userId" uuid, "targetId" uuid)
+      where users.id = targets."userId"
+      returning users.id as user_id, notification_sequence, targets."targetId" as target_id
+    ), inserted as (
+      insert into notifications (user_id, sequence, kind, target_id, title, body, is_silent, created_at)
+      select user_id, notification_sequence, ${kind}, target_id, '', '', true, ${now} from recipients
+    )
+    select count(pg_notify(${WAKE_CHANNEL}, user_id::text)) from recipients`);
 }
 
 export async function getBroadcastSequence(db: Database): Promise<number> {

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from "node:util";
 import { and, eq, gte, lte, ne, sql } from "drizzle-orm";
 import { getOnlyRow, type Database } from "../../db/database";
 import { ApiError, createFieldError, createNotFoundError } from "../../http/errors";
 import type { Context } from "../../http/route";
 import { publishPolicyChanges } from "./changes";
-import type { NewPolicy, PeriodInput, PolicyInput } from "./schemas";
+import type { PolicyPeriod } from "./periods";
+import type { NewPolicy, PeriodEdit, PeriodInput, PolicyEdit } from "./schemas";
 import { policies, policyPeriods } from "./tables";
 
 export interface PeriodKey {
@@ -17,11 +19,15 @@ export async function lockRegistry(db: Database): Promise<void> {
 }
 
 /** Runs `applyChange` on a locked policy, then tells the account that had it linked. */
-async function changePolicy(context: Context, id: string, applyChange: () => Promise<unknown>): Promise<void> {
+async function changePolicy(
+  context: Context,
+  id: string,
+  applyChange: (policy: typeof policies.$inferSelect) => Promise<unknown>,
+): Promise<void> {
   await lockRegistry(context.db);
   const [policy] = await context.db.select().from(policies).where(eq(policies.id, id)).for("no key update");
   if (!policy) throw createNotFoundError("Policy", id);
-  await applyChange();
+  await applyChange(policy);
   await publishPolicyChanges(context, [policy]);
 }
 
@@ -48,9 +54,18 @@ async function assertNoOverlap(db: Database, policyId: string, period: PeriodInp
   }
 }
 
-async function assertPeriodExists(db: Database, { id, periodId }: PeriodKey): Promise<void> {
-  const rowCount = await db.$count(policyPeriods, and(eq(policyPeriods.id, periodId), eq(policyPeriods.policyId, id)));
-  if (rowCount === 0) throw createNotFoundError("Policy period", periodId);
+function assertUnchanged(row: { id: string }, original: object): void {
+  if (isDeepStrictEqual(row, { ...row, ...original })) return;
+  throw new ApiError(409, "version_conflict", `Record differs from the edit's original values: id=${row.id}`);
+}
+
+async function getPeriod(db: Database, { id, periodId }: PeriodKey): Promise<PolicyPeriod> {
+  const [period] = await db
+    .select()
+    .from(policyPeriods)
+    .where(and(eq(policyPeriods.id, periodId), eq(policyPeriods.policyId, id)));
+  if (!period) throw createNotFoundError("Policy period", periodId);
+  return period;
 }
 
 export async function createPolicy({ db, now }: Context, values: NewPolicy): Promise<{ id: string }> {
@@ -64,8 +79,9 @@ export async function createPolicy({ db, now }: Context, values: NewPolicy): Pro
   return policy;
 }
 
-export function updatePolicy(context: Context, id: string, values: PolicyInput): Promise<void> {
-  return changePolicy(context, id, async () => {
+export function updatePolicy(context: Context, id: string, { original, ...values }: PolicyEdit): Promise<void> {
+  return changePolicy(context, id, async (policy) => {
+    assertUnchanged(policy, original);
     await assertNumberIsFree(context.db, values.policyNumber, id);
     await context.db.update(policies).set(values).where(eq(policies.id, id));
   });
@@ -82,10 +98,10 @@ export function addPeriod(context: Context, policyId: string, period: PeriodInpu
   });
 }
 
-export function updatePeriod(context: Context, key: PeriodKey, period: PeriodInput): Promise<void> {
+export function updatePeriod(context: Context, key: PeriodKey, { original, ...period }: PeriodEdit): Promise<void> {
   const { db } = context;
   return changePolicy(context, key.id, async () => {
-    await assertPeriodExists(db, key);
+    assertUnchanged(await getPeriod(db, key), original);
     await assertNoOverlap(db, key.id, period, key.periodId);
     await db.update(policyPeriods).set(period).where(eq(policyPeriods.id, key.periodId));
   });
@@ -94,7 +110,7 @@ export function updatePeriod(context: Context, key: PeriodKey, period: PeriodInp
 export function deletePeriod(context: Context, key: PeriodKey): Promise<void> {
   const { db } = context;
   return changePolicy(context, key.id, async () => {
-    await assertPeriodExists(db, key);
+    await getPeriod(db, key);
     if ((await db.$count(policyPeriods, eq(policyPeriods.policyId, key.id))) === 1) {
       throw new ApiError(409, "only_period", `Cannot delete a policy's only period: periodId=${key.periodId}`);
     }

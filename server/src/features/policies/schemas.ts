@@ -72,6 +72,13 @@ export const periodInputSchema = z
 
 export const newPolicySchema = periodInputSchema.safeExtend(policyInputSchema.shape);
 
-export type PolicyInput = z.output<typeof policyInputSchema>;
+// An edit sends the values that its form opened with. A difference reveals a colleague's edit or an import.
+export const policyEditSchema = policyInputSchema.extend({
+  original: policySchema.pick({ policyNumber: true, holderName: true, plate: true }),
+});
+export const periodEditSchema = periodInputSchema.safeExtend({ original: policyPeriodSchema.omit({ id: true }) });
+
+export type PolicyEdit = z.output<typeof policyEditSchema>;
+export type PeriodEdit = z.output<typeof periodEditSchema>;
 export type PeriodInput = z.output<typeof periodInputSchema>;
 export type NewPolicy = z.output<typeof newPolicySchema>;

@@ -8,7 +8,13 @@ import { idParamsSchema, idSchema, instantInputSchema, searchSchema } from "../.
 import { users } from "../account/tables";
 import { attachPeriods } from "./periods";
 import { addPeriod, createPolicy, deletePeriod, unlinkPolicy, updatePeriod, updatePolicy } from "./registry";
-import { newPolicySchema, periodInputSchema, policyInputSchema, registryPolicySchema } from "./schemas";
+import {
+  newPolicySchema,
+  periodEditSchema,
+  periodInputSchema,
+  policyEditSchema,
+  registryPolicySchema,
+} from "./schemas";
 import { buildSearchCondition } from "../../db/search";
 import { policies } from "./tables";
 
@@ -83,7 +89,7 @@ const updateRegistryPolicy = defineRoute({
   path: "/staff/policies/:id",
   access: "staff",
   params: idParamsSchema,
-  body: policyInputSchema,
+  body: policyEditSchema,
   handle: (context) => updatePolicy(context, context.params.id, context.body),
 });
 
@@ -112,7 +118,7 @@ const updatePolicyPeriod = defineRoute({
   path: "/staff/policies/:id/periods/:periodId",
   access: "staff",
   params: periodParamsSchema,
-  body: periodInputSchema,
+  body: periodEditSchema,
   handle: (context) => updatePeriod(context, context.params, context.body),
 });
 

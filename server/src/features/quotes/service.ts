@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { getOnlyRow, type Database } from "../../db/database";
 import { ApiError, createFieldError, createIdConflictError, createNotFoundError } from "../../http/errors";
 import type { Context } from "../../http/route";
+import { lockUser } from "../account/lock";
 import { users } from "../account/tables";
 import { notifyUser } from "../notifications/service";
 import { consumeRateLimit, type RateLimit } from "../rateLimits/service";
@@ -102,6 +103,9 @@ export async function applyTransition(
 ): Promise<void> {
   const { db, now, staffId } = context;
   const { state, version } = transition;
+  // Deleting the vehicle or the account locks the user and then the quote. The same order here prevents a deadlock.
+  const [owner] = await db.select({ userId: quotes.userId }).from(quotes).where(eq(quotes.id, id));
+  if (owner) await lockUser(db, owner.userId);
   const quote = await lockQuote(db, id);
   if (!quote) throw createNotFoundError("Quote", id);
   if (quote.version !== version) {

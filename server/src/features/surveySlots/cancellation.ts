@@ -2,16 +2,17 @@ import { and, eq, gt } from "drizzle-orm";
 import type { Database } from "../../db/database";
 import { ApiError, createNotFoundError } from "../../http/errors";
 import type { Context } from "../../http/route";
+import { lockUsers } from "../account/lock";
 import { recordClaimEvent } from "../claims/events";
-import { claims } from "../claims/tables";
+import { claims, type ClaimRow } from "../claims/tables";
 import { releaseSlot } from "./booking";
 import { surveySlots } from "./tables";
 
 type StaffContext = Pick<Context, "db" | "now"> & { staffId: string };
 
-function lockScheduledClaims(db: Database, slotId: string): Promise<{ id: string }[]> {
+function lockScheduledClaims(db: Database, slotId: string): Promise<Pick<ClaimRow, "id" | "userId">[]> {
   return db
-    .select({ id: claims.id })
+    .select({ id: claims.id, userId: claims.userId })
     .from(claims)
     .where(and(eq(claims.surveySlotId, slotId), eq(claims.status, "survey_scheduled")))
     .orderBy(claims.id)
@@ -37,6 +38,8 @@ export async function cancelSlot(context: StaffContext, slotId: string): Promise
   await lockScheduledClaims(db, slotId);
   await setSlotCancelled(context, slotId, true);
   const scheduledClaims = await lockScheduledClaims(db, slotId);
+  const userIds = scheduledClaims.flatMap(({ userId }) => userId ?? []);
+  await lockUsers(db, userIds);
 
   for (const { id: claimId } of scheduledClaims) {
     await db.update(claims).set({ surveySlotId: null }).where(eq(claims.id, claimId));

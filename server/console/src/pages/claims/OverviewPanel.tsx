@@ -3,8 +3,9 @@ import { Link } from "react-router";
 import { DetailList, DrawerSection } from "../../components/Drawer";
 import { MapLink } from "../../components/MapLink";
 import { Notice } from "../../components/Notice";
+import { PhoneLink } from "../../components/PhoneLink";
 import { Timeline, type TimelineEntry } from "../../components/Timeline";
-import { formatDate, formatDateTime, formatMoney } from "../../format";
+import { formatDate, formatDateTime, formatMoney, formatPhone } from "../../format";
 import { COVERAGE_LABELS, EXTENSION_LABELS } from "../policies/labels";
 import { INCIDENT_LABELS, STATUS_LABELS, type Claim } from "./labels";
 import { NextStepSection } from "./NextStepSection";
@@ -64,7 +65,8 @@ function Warnings({ claim }: { claim: Claim }): ReactElement {
 }
 
 export function OverviewPanel({ claim }: { claim: Claim }): ReactElement {
-  const otherParty = [claim.otherPartyName, claim.otherPartyPhone, claim.otherPartyPlate, claim.otherPartyInsurer];
+  const otherPartyPhone = claim.otherPartyPhone && formatPhone(claim.otherPartyPhone);
+  const otherParty = [claim.otherPartyName, otherPartyPhone, claim.otherPartyPlate, claim.otherPartyInsurer];
 
   return (
     <>
@@ -95,7 +97,7 @@ export function OverviewPanel({ claim }: { claim: Claim }): ReactElement {
       <DrawerSection title="Driver and policy">
         <DetailList
           details={{
-            Phone: <a href={`tel:${claim.claimantPhone}`}>{claim.claimantPhone}</a>,
+            Phone: <PhoneLink phone={claim.claimantPhone} />,
             "E-mail": claim.claimantEmail,
             Policy: claim.policyNumber,
             Coverage: COVERAGE_LABELS[claim.coverage],

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { api, readData } from "../../api/client";
 import { SelectField, TextAreaField, TextField } from "../../components/Form";
+import { MoneyField } from "../../components/MoneyField";
 import { ErrorNotice } from "../../components/Notice";
 import { QueryContent } from "../../components/States";
 import { formatMoney, formatTime } from "../../format";
@@ -95,20 +96,16 @@ function RepairFields({ claim }: { claim: Claim }): ReactElement {
 function ApprovalFields({ claim }: { claim: Claim }): ReactElement {
   return (
     <div className="columns">
-      <TextField
+      <MoneyField
         autoFocus
         label="Approved amount"
         name="approvedAmount"
-        inputMode="numeric"
-        required
         hint={`In rupiah, up to ${formatMoney(claim.sumInsured)}`}
       />
-      <TextField
+      <MoneyField
         label="Own risk"
         name="deductible"
-        inputMode="numeric"
-        required
-        defaultValue={Math.round(claim.deductible).toLocaleString("en-US")}
+        defaultAmount={Math.round(claim.deductible)}
         hint="The driver's share of the amount"
       />
     </div>

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { api, readData } from "../../api/client";
 import { DetailList, Drawer, DrawerSection } from "../../components/Drawer";
+import { PhoneLink } from "../../components/PhoneLink";
 import { QueryContent } from "../../components/States";
 import { formatDateTime } from "../../format";
 
@@ -32,7 +33,7 @@ export function FeedbackDrawer({ id, onClose }: { id: string; onClose(): void })
                       {sender.email}
                     </a>
                   ),
-                  Phone: <a href={`tel:${sender.phone}`}>{sender.phone}</a>,
+                  Phone: <PhoneLink phone={sender.phone} />,
                 }}
               />
             </DrawerSection>

@@ -1,10 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { api, readData } from "../../api/client";
 import { Drawer } from "../../components/Drawer";
 import { Form, SelectField, TextAreaField, TextField, type FormValues } from "../../components/Form";
 import { MapLink } from "../../components/MapLink";
 import { useToast } from "../../components/Toast";
+import { formatPhone } from "../../format";
 import { KIND_LABELS, type InsurerLocation } from "./labels";
 
 const TIME_ZONE_LABELS: Record<InsurerLocation["timeZone"], string> = {
@@ -15,7 +16,16 @@ const TIME_ZONE_LABELS: Record<InsurerLocation["timeZone"], string> = {
 
 const OUTSIDE_INDONESIA = "This is outside Indonesia. Check the sign and the order.";
 
-function readLocation({ getText }: FormValues): Omit<InsurerLocation, "id"> {
+const ERROR_MESSAGES = {
+  too_small: OUTSIDE_INDONESIA,
+  too_large: OUTSIDE_INDONESIA,
+  version_conflict:
+    "A colleague changed this location, so nothing was saved. Close and reopen it to see their version.",
+};
+
+type LocationValues = Omit<InsurerLocation, "id" | "version">;
+
+function readLocation({ getText }: FormValues): LocationValues {
   return {
     kind: getText("kind") as InsurerLocation["kind"],
     name: getText("name"),
@@ -28,14 +38,25 @@ function readLocation({ getText }: FormValues): Omit<InsurerLocation, "id"> {
   };
 }
 
-/** Edits `location`, or adds one if it is undefined. */
-export function LocationDrawer({ location, onClose }: { location?: InsurerLocation; onClose(): void }): ReactElement {
+/** Edits `initialLocation`, or adds a location if it is undefined. */
+export function LocationDrawer({
+  initialLocation,
+  onClose,
+}: {
+  initialLocation?: InsurerLocation;
+  onClose(): void;
+}): ReactElement {
+  // The form edits the version that it opened with; a background refetch must not hide a conflict.
+  const [location] = useState(initialLocation);
   const showToast = useToast();
   const saveMutation = useMutation({
-    mutationFn: (body: Omit<InsurerLocation, "id">) =>
+    mutationFn: (body: LocationValues) =>
       readData(
         location
-          ? api.PUT("/staff/locations/{id}", { params: { path: { id: location.id } }, body })
+          ? api.PUT("/staff/locations/{id}", {
+              params: { path: { id: location.id } },
+              body: { ...body, version: location.version },
+            })
           : api.POST("/staff/locations", { body }),
       ),
     onSuccess: ({ name }) => {
@@ -49,7 +70,7 @@ export function LocationDrawer({ location, onClose }: { location?: InsurerLocati
     <Drawer title={location?.name ?? "Add location"} subtitle={location && <MapLink {...location} />} onClose={onClose}>
       <Form
         submitLabel="Save location"
-        errorMessages={{ too_small: OUTSIDE_INDONESIA, too_large: OUTSIDE_INDONESIA }}
+        errorMessages={ERROR_MESSAGES}
         onSubmit={(values) => saveMutation.mutateAsync(readLocation(values))}
       >
         <SelectField label="Type" name="kind" options={KIND_LABELS} defaultValue={location?.kind} />
@@ -62,7 +83,7 @@ export function LocationDrawer({ location, onClose }: { location?: InsurerLocati
           maxLength={300}
           defaultValue={location?.address}
         />
-        <TextField label="Phone (optional)" name="phone" type="tel" defaultValue={location?.phone ?? ""} />
+        <TextField label="Phone (optional)" name="phone" type="tel" defaultValue={formatPhone(location?.phone ?? "")} />
         <div className="columns">
           <TextField
             label="Latitude"

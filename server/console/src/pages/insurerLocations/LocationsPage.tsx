@@ -8,6 +8,7 @@ import { DataTable, StackedCell, type Column } from "../../components/DataTable"
 import { FilterChips, SearchInput } from "../../components/Filters";
 import { Page } from "../../components/Page";
 import { EmptyState } from "../../components/States";
+import { formatPhone } from "../../format";
 import { useUrlState } from "../../hooks/useUrlState";
 import { KIND_LABELS, type InsurerLocation } from "./labels";
 import { LocationDrawer } from "./LocationDrawer";
@@ -15,7 +16,7 @@ import { LocationDrawer } from "./LocationDrawer";
 const COLUMNS: Column<InsurerLocation>[] = [
   { header: "Location", renderCell: ({ name, address }) => <StackedCell title={name} detail={address} /> },
   { header: "Type", renderCell: ({ kind }) => KIND_LABELS[kind] },
-  { header: "Phone", renderCell: ({ phone }) => phone ?? "—", isOptional: true },
+  { header: "Phone", renderCell: ({ phone }) => (phone ? formatPhone(phone) : "—"), isOptional: true },
   { header: "Time zone", renderCell: ({ timeZone }) => timeZone, isOptional: true },
   {
     header: "Status",
@@ -64,7 +65,7 @@ export function LocationsPage(): ReactElement {
         }
       />
       {(openId === "new" || openLocation) && (
-        <LocationDrawer key={openId} location={openLocation} onClose={() => setOpenId("")} />
+        <LocationDrawer key={openId} initialLocation={openLocation} onClose={() => setOpenId("")} />
       )}
     </Page>
   );

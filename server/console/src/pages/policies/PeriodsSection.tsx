@@ -59,7 +59,7 @@ function PeriodForm({ initialValues, savePeriod, onClose }: PeriodFormProps): Re
 }
 
 function PeriodItem({ policy, period }: { policy: Policy; period: Period }): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
+  const [original, setOriginal] = useState<Period | null>(null);
   const params = { path: { id: policy.id, periodId: period.id } };
   const deletion = useMutation({
     mutationFn: () => readData(api.DELETE("/staff/policies/{id}/periods/{periodId}", { params })),
@@ -68,11 +68,13 @@ function PeriodItem({ policy, period }: { policy: Policy; period: Period }): Rea
   return (
     <div className="stack policy-period" role="group" aria-label={formatPeriod(period)}>
       <strong>{formatPeriod(period)}</strong>
-      {isEditing ? (
+      {original ? (
         <PeriodForm
-          initialValues={period}
-          savePeriod={(body) => readData(api.PUT("/staff/policies/{id}/periods/{periodId}", { params, body }))}
-          onClose={() => setIsEditing(false)}
+          initialValues={original}
+          savePeriod={(values) =>
+            readData(api.PUT("/staff/policies/{id}/periods/{periodId}", { params, body: { ...values, original } }))
+          }
+          onClose={() => setOriginal(null)}
         />
       ) : (
         <>
@@ -86,7 +88,7 @@ function PeriodItem({ policy, period }: { policy: Policy; period: Period }): Rea
           />
           <ErrorNotice error={deletion.error} messages={POLICY_ERROR_MESSAGES} />
           <div className="row">
-            <Button onClick={() => setIsEditing(true)}>Edit period</Button>
+            <Button onClick={() => setOriginal(period)}>Edit period</Button>
             {policy.periods.length > 1 && (
               <ConfirmButton
                 label="Delete period"

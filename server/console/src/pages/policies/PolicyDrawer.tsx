@@ -5,44 +5,43 @@ import { Plate } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { ConfirmButton } from "../../components/ConfirmButton";
 import { DetailList, Drawer, DrawerSection } from "../../components/Drawer";
-import { Form, type FormValues } from "../../components/Form";
+import { Form } from "../../components/Form";
 import { ErrorNotice } from "../../components/Notice";
 import { QueryContent } from "../../components/States";
 import { useToast } from "../../components/Toast";
 import { POLICY_ERROR_MESSAGES, PolicyStatusBadge, type Policy } from "./labels";
 import { PeriodsSection } from "./PeriodsSection";
-import { HolderFields, readHolderValues } from "./policyFields";
+import { HolderFields, readHolderValues, type HolderValues } from "./policyFields";
 
 function HolderSection({ policy }: { policy: Policy }): ReactElement {
   const showToast = useToast();
-  const [isEditing, setIsEditing] = useState(false);
+  // The form edits the values that it opened with; a background refetch must not hide a conflict.
+  const [original, setOriginal] = useState<HolderValues | null>(null);
   const update = useMutation({
-    mutationFn: (values: FormValues) =>
-      readData(
-        api.PUT("/staff/policies/{id}", { params: { path: { id: policy.id } }, body: readHolderValues(values) }),
-      ),
+    mutationFn: (body: HolderValues & { original: HolderValues }) =>
+      readData(api.PUT("/staff/policies/{id}", { params: { path: { id: policy.id } }, body })),
     onSuccess() {
       showToast("Policy saved");
-      setIsEditing(false);
+      setOriginal(null);
     },
   });
 
   return (
     <DrawerSection title="Policy">
-      {isEditing ? (
+      {original ? (
         <Form
           submitLabel="Save policy"
           errorMessages={POLICY_ERROR_MESSAGES}
-          actions={<Button onClick={() => setIsEditing(false)}>Cancel</Button>}
-          onSubmit={update.mutateAsync}
+          actions={<Button onClick={() => setOriginal(null)}>Cancel</Button>}
+          onSubmit={(values) => update.mutateAsync({ ...readHolderValues(values), original })}
         >
-          <HolderFields policy={policy} />
+          <HolderFields policy={original} />
         </Form>
       ) : (
         <>
           <DetailList details={{ Holder: policy.holderName, Plate: <Plate plate={policy.plate} /> }} />
           <div className="row">
-            <Button onClick={() => setIsEditing(true)}>Edit policy</Button>
+            <Button onClick={() => setOriginal(policy)}>Edit policy</Button>
           </div>
         </>
       )}

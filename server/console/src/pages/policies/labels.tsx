@@ -27,6 +27,7 @@ export const POLICY_ERROR_MESSAGES: ErrorMessages = {
   end_before_start: "The end date is before the start date.",
   deductible_too_large: "The own risk is larger than the sum insured.",
   period_overlap: "These dates overlap another period of this policy.",
+  version_conflict: "A colleague changed this policy, so nothing was saved. Choose Cancel to see their version.",
   only_period: "A policy needs at least one period.",
 };
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { CheckboxGroup, SelectField, TextField, type FormValues } from "../../components/Form";
+import { MoneyField } from "../../components/MoneyField";
 import { parseMoney } from "../../format";
 import { COVERAGE_LABELS, EXTENSION_LABELS, type Period, type Policy } from "./labels";
 
@@ -44,20 +45,8 @@ export function PeriodFields({ period }: { period?: PeriodValues }): ReactElemen
       </div>
       <SelectField label="Coverage" name="coverage" options={COVERAGE_LABELS} defaultValue={period?.coverage} />
       <div className="columns">
-        <TextField
-          label="Sum insured (Rp)"
-          name="sumInsured"
-          inputMode="numeric"
-          required
-          defaultValue={period?.sumInsured.toLocaleString("en-US")}
-        />
-        <TextField
-          label="Own risk (Rp)"
-          name="deductible"
-          inputMode="numeric"
-          required
-          defaultValue={period?.deductible.toLocaleString("en-US")}
-        />
+        <MoneyField label="Sum insured (Rp)" name="sumInsured" defaultAmount={period?.sumInsured} />
+        <MoneyField label="Own risk (Rp)" name="deductible" defaultAmount={period?.deductible} />
       </div>
       <CheckboxGroup
         label="Extensions"

@@ -5,10 +5,11 @@ import type { ErrorMessages } from "../../api/errors";
 import type { operations } from "../../api/schema";
 import { Button } from "../../components/Button";
 import { DrawerSection } from "../../components/Drawer";
-import { Form, TextAreaField, TextField, type FormValues } from "../../components/Form";
+import { Form, TextAreaField, type FormValues } from "../../components/Form";
+import { MoneyField } from "../../components/MoneyField";
 import { ErrorNotice, Notice } from "../../components/Notice";
 import { useToast } from "../../components/Toast";
-import { formatMoney, parseMoney } from "../../format";
+import { formatMoney } from "../../format";
 import { formatRange, type QuoteDetail } from "./labels";
 
 type Transition = operations["transitionQuote"]["requestBody"]["content"]["application/json"];
@@ -37,13 +38,12 @@ function OfferForm({ quote, onStartClosing }: { quote: QuoteDetail; onStartClosi
   const { id, version, estimate } = quote;
   const offering = useQuoteTransition(id);
   const reviewing = useQuoteTransition(id);
-  const [premiumText, setPremiumText] = useState("");
-  const premiumOffer = parseMoney(premiumText);
+  const [premiumOffer, setPremiumOffer] = useState(NaN);
   const isOutsideRange = premiumOffer < estimate.min || premiumOffer > estimate.max;
 
   async function sendOffer({ getText }: FormValues): Promise<void> {
     await offering.mutateAsync({ state: "offered", version, premiumOffer, note: getText("note") });
-    setPremiumText("");
+    setPremiumOffer(NaN);
   }
 
   return (
@@ -62,14 +62,11 @@ function OfferForm({ quote, onStartClosing }: { quote: QuoteDetail; onStartClosi
         </>
       }
     >
-      <TextField
+      <MoneyField
         label="Yearly premium (Rp)"
         name="premiumOffer"
-        inputMode="numeric"
-        required
         hint={quote.premiumOffer && `The current offer is ${formatMoney(quote.premiumOffer)}.`}
-        value={premiumText}
-        onChange={(event) => setPremiumText(event.target.value)}
+        onAmountChange={setPremiumOffer}
       />
       {isOutsideRange && (
         <Notice tone="warning">

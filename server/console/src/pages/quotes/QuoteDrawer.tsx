@@ -4,6 +4,7 @@ import { api, readData } from "../../api/client";
 import { Plate } from "../../components/Badge";
 import { DetailList, Drawer, DrawerSection } from "../../components/Drawer";
 import { Notice } from "../../components/Notice";
+import { PhoneLink } from "../../components/PhoneLink";
 import { QueryContent } from "../../components/States";
 import { Timeline } from "../../components/Timeline";
 import { formatMoney } from "../../format";
@@ -32,7 +33,7 @@ function QuoteSections({ quote }: { quote: QuoteDetail }): ReactElement {
             "Sum insured": formatMoney(quote.sumInsured),
             "Regulator's range": formatRange(quote.estimate),
             City: quote.city,
-            Phone: <a href={`tel:${quote.phone}`}>{quote.phone}</a>,
+            Phone: <PhoneLink phone={quote.phone} />,
             "E-mail": quote.driverEmail,
           }}
         />

@@ -1,10 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { api, readData } from "../../api/client";
+import { isNotFound } from "../../api/errors";
 import { Plate } from "../../components/Badge";
 import { DetailList, Drawer, DrawerSection } from "../../components/Drawer";
 import { MapLink } from "../../components/MapLink";
 import { Notice } from "../../components/Notice";
+import { PhoneLink } from "../../components/PhoneLink";
 import { QueryContent } from "../../components/States";
 import { Timeline, type TimelineEntry } from "../../components/Timeline";
 import { formatAge, formatTime } from "../../format";
@@ -47,7 +49,7 @@ function RequestDetails({ request }: { request: QueueDetail }): ReactElement {
         <DetailList
           details={{
             Driver: request.driverName,
-            "Callback number": <a href={`tel:${callbackPhone}`}>{callbackPhone}</a>,
+            "Callback number": <PhoneLink phone={callbackPhone} />,
             Vehicle: (
               <>
                 {request.vehicleName} <Plate plate={request.vehiclePlate} />
@@ -76,7 +78,7 @@ export function RequestDrawer({ requestId, onClose }: { requestId: string; onClo
     queryFn: () => readData(api.GET("/staff/roadside-requests/{id}", { params: { path: { id: requestId } } })),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  const request = query.data;
+  const request = isNotFound(query.error) ? undefined : query.data;
 
   return (
     <Drawer
@@ -84,7 +86,12 @@ export function RequestDrawer({ requestId, onClose }: { requestId: string; onClo
       subtitle={request && <StateBadges request={request} />}
       onClose={onClose}
     >
-      <QueryContent query={query}>{(loadedRequest) => <RequestDetails request={loadedRequest} />}</QueryContent>
+      <QueryContent
+        query={query}
+        notFoundMessage="The driver deleted their account, which withdrew this request. Send no unit."
+      >
+        {(loadedRequest) => <RequestDetails request={loadedRequest} />}
+      </QueryContent>
     </Drawer>
   );
 }

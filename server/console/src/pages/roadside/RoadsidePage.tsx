@@ -7,7 +7,7 @@ import { FilterChips, SearchInput } from "../../components/Filters";
 import { MapLink } from "../../components/MapLink";
 import { Page } from "../../components/Page";
 import { EmptyState } from "../../components/States";
-import { formatAge, formatDateTime, formatTime } from "../../format";
+import { formatAge, formatDateTime, formatPhone, formatTime } from "../../format";
 import { usePagedQuery } from "../../hooks/usePagedQuery";
 import { useUrlState } from "../../hooks/useUrlState";
 import { describeAccuracy, PROBLEM_LABELS, REFRESH_INTERVAL_MS, StateBadges, type QueueItem } from "./display";
@@ -20,6 +20,11 @@ const EMPTY_TITLES = {
   unassigned: "Every request has a unit",
   finished: "No finished requests yet",
 };
+
+/** Numbers are shown with separators and stored without them. */
+function removePhoneSeparators(search: string): string {
+  return /^[\d\s()+-]+$/.test(search) ? search.replace(/[\s()-]/g, "") : search;
+}
 
 function describeRequestTime({ state, createdAt }: QueueItem): string {
   return state === "done" || state === "cancelled" ? formatDateTime(createdAt) : `${formatAge(createdAt)} ago`;
@@ -35,7 +40,9 @@ const COLUMNS: Column<QueueItem>[] = [
   { header: "State", renderCell: (request) => <StateBadges request={request} /> },
   {
     header: "Driver",
-    renderCell: ({ driverName, callbackPhone }) => <StackedCell title={driverName} detail={callbackPhone} />,
+    renderCell: ({ driverName, callbackPhone }) => (
+      <StackedCell title={driverName} detail={formatPhone(callbackPhone)} />
+    ),
   },
   {
     header: "Vehicle and policy",
@@ -69,7 +76,9 @@ export function RoadsidePage(): ReactElement {
     ["roadsideQueue", filter, search],
     (cursor) =>
       readData(
-        api.GET("/staff/roadside-requests", { params: { query: { filter: filter || "open", search, cursor } } }),
+        api.GET("/staff/roadside-requests", {
+          params: { query: { filter: filter || "open", search: removePhoneSeparators(search), cursor } },
+        }),
       ),
     { refetchInterval: REFRESH_INTERVAL_MS },
   );

@@ -7,6 +7,7 @@ import { Button } from "../../components/Button";
 import { ConfirmButton } from "../../components/ConfirmButton";
 import { DetailList, Drawer, DrawerSection } from "../../components/Drawer";
 import { ErrorNotice } from "../../components/Notice";
+import { PhoneLink } from "../../components/PhoneLink";
 import { useToast } from "../../components/Toast";
 import { formatDateTime } from "../../format";
 
@@ -81,7 +82,7 @@ export function SlotDrawer({ slot, onClose }: { slot: Slot; onClose(): void }): 
             </span>
             <span className="row">
               <Link to={`/claims?claim=${booking.claimId}`}>{booking.claimNumber}</Link>
-              <a href={`tel:${booking.claimantPhone}`}>{booking.claimantPhone}</a>
+              <PhoneLink phone={booking.claimantPhone} />
             </span>
           </div>
         ))}

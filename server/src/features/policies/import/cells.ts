@@ -23,7 +23,8 @@ const MONTH_FIRST_DATE = /^(?:0?[1-9]|1[0-2])[/.-](?:1[3-9]|2\d|3[01])[/.-](?:\d
 
 const CURRENCY_MARK = /^(?:Rp\.?|IDR) ?| ?(?:Rp|IDR)$|[.,]-$/gi;
 // Rupiah amounts have at most two decimals, so a separator before three digits always groups thousands.
-const AMOUNT = /^(?<whole>\d+|[1-9]\d{0,2}(?<separator>[., ])\d{3}(?:\k<separator>\d{3})*)(?:[.,](?<fraction>\d\d?))?$/;
+const AMOUNT =
+  /^(?<whole>\d+|[1-9]\d{0,2}(?<separator>[., ])\d{3}(?:\k<separator>\d{3})*)(?:(?<decimalMark>[.,])(?<fraction>\d\d?))?$/;
 
 const NO_EXTENSIONS = /^(?:-|none|tidak ada)?$/i;
 
@@ -57,7 +58,9 @@ export function isMonthFirstDate(text: string): boolean {
 
 /** Reads `150.000.000`, `150,000,000.00`, `Rp 150.000.000,-` and plain digits. */
 export function parseAmount(text: string): number | undefined {
-  const { whole, fraction = "0" } = AMOUNT.exec(text.replace(CURRENCY_MARK, ""))?.groups ?? {};
+  const { whole, separator, decimalMark, fraction = "0" } = AMOUNT.exec(text.replace(CURRENCY_MARK, ""))?.groups ?? {};
+  // `150.000.00` has lost a digit. It is not an amount with decimals.
+  if (decimalMark && decimalMark === separator) return undefined;
   return whole ? Number(`${whole.replace(/\D/g, "")}.${fraction}`) : undefined;
 }
 
