@@ -81,7 +81,9 @@ export function NameField<Values extends FieldValues>(props: AccountFieldProps<V
   );
 }
 
-export function PhoneField<Values extends FieldValues>(props: AccountFieldProps<Values>): ReactElement {
+export function PhoneField<Values extends FieldValues>(
+  props: AccountFieldProps<Values> & { hint?: string; editable?: boolean },
+): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
   return (
     <FormTextField

@@ -120,3 +120,15 @@ it("offline claim: a date outside the saved period only warns, and the server's 
   ).toBeOnTheScreen();
   expect(screen.getByLabelText("Step 2 of 5")).toBeOnTheScreen();
 });
+
+it("offline claim: a report whose policy was unlinked meanwhile asks for a policy again", async () => {
+  const { driver, phone } = await launchOffline();
+  await fillReportUntilSurvey();
+  await submitWithoutSlot();
+  await server.requestAs(await server.call("createStaff"), "DELETE", `/staff/policies/${driver.policy.id}/link`);
+
+  phone.setOnline(true);
+
+  await screen.findByText("Link your policy first");
+  expect(screen.queryByLabelText("Continue")).toBeNull();
+});

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   addTwoPhotos,
   chooseSlot,
@@ -8,7 +8,7 @@ import {
   fillReportUntilSurvey,
   startReportAtScene,
 } from "./support/claimWizard";
-import { confirmDate, createPhone, launchApp, pressControl, setTime, setUpServer } from "./support/harness";
+import { confirmDate, createPhone, fillField, launchApp, pressControl, setTime, setUpServer } from "./support/harness";
 
 const server = setUpServer();
 
@@ -155,6 +155,38 @@ describe("a draft", () => {
     await pressControl(/^Finish your claim report/);
 
     expect(screen.getAllByLabelText(/^Remove photo/)).toHaveLength(2);
+  });
+
+  it("recovers a photo that was taken while the system had ended the app", async () => {
+    const phone = createPhone(server, await server.call("createPolicyholder"));
+    const pickImages = jest.fn(() => new Promise<string[]>(() => {}));
+    await launchApp(phone, { photoPicker: { pickImages, getPendingImages: async () => [] } });
+    await startReportAtScene();
+    await describeIncident();
+    await pressControl(/^Take photo: Close-up/);
+    await waitFor(() => expect(pickImages).toHaveBeenCalled());
+
+    await launchApp(phone, {
+      photoPicker: { pickImages, getPendingImages: async () => ["file:///cache/pending.jpg"] },
+    });
+    await pressControl(/^Finish your claim report/);
+
+    expect(await screen.findByLabelText("Remove photo: Close-up")).toBeOnTheScreen();
+  });
+
+  it("selects a policy that is linked from its first step", async () => {
+    const { policyNumber, plate } = await server.call("createPolicy", {});
+    await launchApp(createPhone(server, await server.call("createDriver")));
+    await pressControl("Claim");
+    await pressControl(/^It happened earlier/);
+    await pressControl("Link a policy");
+    await fillField("Policy number", policyNumber);
+    await fillField("Plate", plate);
+
+    await pressControl("Link policy");
+    await pressControl("Continue");
+
+    expect(await screen.findByLabelText("Step 2 of 5")).toBeOnTheScreen();
   });
 
   it("shows the days left on Home and schedules one reminder", async () => {

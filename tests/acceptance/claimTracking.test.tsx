@@ -148,6 +148,26 @@ describe("documents", () => {
     expect(await screen.findByText("Please send it again: It is blurred")).toBeOnTheScreen();
   });
 
+  it("keep an unsent photo when the driver closes the sheet and then declines to discard", async () => {
+    await requestLicense();
+    await screen.findByText("Send photo");
+    await pressControl("Close");
+
+    await pressControl("Keep photo");
+
+    expect(screen.getByText("Send photo")).toBeOnTheScreen();
+  });
+
+  it("delete an unsent photo when the driver confirms the discard", async () => {
+    const { phone } = await requestLicense();
+    await screen.findByText("Send photo");
+    await pressControl("Close");
+
+    await pressControl("Discard");
+
+    expect(phone.photoFileNames.size).toBe(0);
+  });
+
   it("keep the photo through a failed upload, and delete it once sent", async () => {
     const { phone } = await requestLicense();
     phone.setOnline(false);

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { ASSISTANCE_PHONE } from "./support/FakePhone";
 import {
   createPhone,
   fillField,
@@ -50,7 +49,7 @@ it("shows the policy card after a cold start with no network", async () => {
   await pressControl("Policies");
   await pressControl(new RegExp(`^${driver.policy.policyNumber}`));
 
-  for (const text of [driver.policy.policyNumber, "B 1234 KMD", "Flood", "Rp300,000", ASSISTANCE_PHONE]) {
+  for (const text of [driver.policy.policyNumber, "B 1234 KMD", "Flood", "Rp300,000", "021 555 0199"]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 });

@@ -51,7 +51,7 @@ it("shows a submitted request as Sent, with its city as typed", async () => {
 
 it("shows the server's refusal of a phone number under its field", async () => {
   await fillQuoteForm();
-  await fillField("Phone", "12");
+  await fillField("Phone number", "12");
 
   await pressControl("Send request");
 

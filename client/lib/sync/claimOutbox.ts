@@ -45,7 +45,8 @@ export function createClaimOutbox({ store, api, photos }: ClaimOutboxDependencie
   }
 
   async function uploadPhoto(draftId: string, photo: DraftPhoto): Promise<void> {
-    const reportProgress = (fraction: number): void => store.setState({ activeUpload: { photoId: photo.id, fraction } });
+    const reportProgress = (fraction: number): void =>
+      store.setState({ activeUpload: { photoId: photo.id, fraction } });
     reportProgress(0);
     try {
       await photos.uploadPhoto(photo, reportProgress);
@@ -58,8 +59,8 @@ export function createClaimOutbox({ store, api, photos }: ClaimOutboxDependencie
     }
   }
 
-  async function reopenDraft(draftId: string, refusalCode: string): Promise<void> {
-    await updateDraft(draftId, { state: "editing", step: getRefusalStep(refusalCode), refusalCode });
+  async function reopenDraft(draftId: string, refusalCode: string, changes?: Partial<ClaimDraft>): Promise<void> {
+    await updateDraft(draftId, { ...changes, state: "editing", step: getRefusalStep(refusalCode), refusalCode });
     listener?.onRefused(draftId);
   }
 
@@ -73,10 +74,14 @@ export function createClaimOutbox({ store, api, photos }: ClaimOutboxDependencie
       listener?.onSent(sentClaim);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      if (error.code === "not_found") return reopenDraft(draft.id, "policy_unlinked");
+      if (error.code === "not_found") return reopenDraft(draft.id, "policy_unlinked", { policyId: undefined });
       if (error.code !== "photo_missing") return reopenDraft(draft.id, error.code);
       // Unattached uploads expire on the server. The retry uploads them again.
-      await setUploadState(draft.id, error.fieldErrors.map(({ field }) => field), "pending");
+      await setUploadState(
+        draft.id,
+        error.fieldErrors.map(({ field }) => field),
+        "pending",
+      );
       throw error;
     }
   }
@@ -85,12 +90,14 @@ export function createClaimOutbox({ store, api, photos }: ClaimOutboxDependencie
   function findNextTask(): (() => Promise<void>) | undefined {
     const { drafts } = store.getState();
     const isPending = ({ uploadState }: DraftPhoto): boolean => uploadState === "pending";
-    const draft = drafts.find(({ state }) => state !== "editing") ?? drafts.find((candidate) => candidate.photos.some(isPending));
+    const draft =
+      drafts.find(({ state }) => state !== "editing") ?? drafts.find((candidate) => candidate.photos.some(isPending));
     if (!draft) return undefined;
 
     const pendingPhoto = draft.photos.find(isPending);
     if (pendingPhoto) return () => uploadPhoto(draft.id, pendingPhoto);
-    if (draft.photos.some(({ uploadState }) => uploadState === "refused")) return () => reopenDraft(draft.id, "photo_refused");
+    if (draft.photos.some(({ uploadState }) => uploadState === "refused"))
+      return () => reopenDraft(draft.id, "photo_refused");
     return () => postReport(draft);
   }
 

@@ -14,6 +14,7 @@ import { Touchable } from "@/components/Touchable";
 import { fixedColors, radii, spacing } from "@/constants/theme";
 import { useAdapters } from "@/hooks/useServices";
 import { useTheme } from "@/hooks/useTheme";
+import { formatPhone } from "@/lib/i18n/format";
 import type { ScreenProps } from "@/navigation/types";
 import { EMERGENCY_NUMBERS } from "./emergencyNumbers";
 import { useStartDraft, type SceneDetails } from "./useStartDraft";
@@ -93,9 +94,23 @@ export function ClaimSceneScreen({ navigation }: ScreenProps<"ClaimScene">): Rea
       <Section title={t("scene.ourHelp")}>
         <RowGroup>
           <CallAction phone={assistancePhone}>
-            {(startCall) => <Row icon="phone" tone="danger" title={t("common:call.assistance")} detail={assistancePhone} onPress={startCall} />}
+            {(startCall) => (
+              <Row
+                icon="phone"
+                tone="danger"
+                title={t("common:call.assistance")}
+                detail={formatPhone(assistancePhone)}
+                onPress={startCall}
+              />
+            )}
           </CallAction>
-          <Row icon="tow-truck" tone="warning" title={t("scene.roadside")} detail={t("scene.roadsideDetail")} onPress={() => navigation.navigate("Roadside")} />
+          <Row
+            icon="tow-truck"
+            tone="warning"
+            title={t("scene.roadside")}
+            detail={t("scene.roadsideDetail")}
+            onPress={() => navigation.navigate("Roadside")}
+          />
         </RowGroup>
       </Section>
       <AppText variant="caption" tone="neutral" isCentered>

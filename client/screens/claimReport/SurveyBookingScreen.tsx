@@ -26,7 +26,8 @@ export function SurveyBookingScreen({ navigation, route }: ScreenProps<"SurveyBo
   const claim = claimQuery.data;
   const survey = claim?.survey;
   const title = t(survey ? "booking.rescheduleTitle" : "booking.bookTitle");
-  const formatStart = ({ start, location }: Omit<SurveyChoice, "slotId">): string => formatDateTime(start, "weekday", location.timeZone);
+  const formatStart = ({ start, location }: Omit<SurveyChoice, "slotId">): string =>
+    formatDateTime(start, "weekday", location.timeZone);
 
   if (!claim) {
     return (
@@ -38,7 +39,17 @@ export function SurveyBookingScreen({ navigation, route }: ScreenProps<"SurveyBo
   if (!claim.canBookSurvey) {
     return (
       <Screen title={title} footer={<CallAssistanceButton />}>
-        <EmptyState icon="lock" tone="warning" title={t("booking.lockedTitle")} message={t("booking.lockedMessage")} />
+        <EmptyState
+          icon="lock"
+          tone="warning"
+          title={t("booking.lockedTitle")}
+          message={t("booking.lockedMessage")}
+          action={{
+            label: t("booking.messageUs"),
+            icon: "message-circle",
+            onPress: () => navigation.replace("ClaimMessages", { claimId }),
+          }}
+        />
       </Screen>
     );
   }
@@ -70,7 +81,9 @@ export function SurveyBookingScreen({ navigation, route }: ScreenProps<"SurveyBo
       <SummaryCard>
         <SummaryLabel>{survey ? t("booking.current") : claim.claimNumber}</SummaryLabel>
         <SummaryTitle>{survey ? formatStart(survey) : t("survey.heading")}</SummaryTitle>
-        <SummaryBody>{survey ? t("booking.keptMessage", { location: survey.location.name }) : t("survey.message")}</SummaryBody>
+        <SummaryBody>
+          {survey ? t("booking.keptMessage", { location: survey.location.name }) : t("survey.message")}
+        </SummaryBody>
       </SummaryCard>
       <SlotPicker
         origin={{ claimId }}

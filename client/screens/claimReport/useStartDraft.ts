@@ -28,10 +28,7 @@ export function useStartDraft(): (scene?: SceneDetails) => void {
 
     const draft = createClaimDraft(draftId, new Date());
     const incident = scene && getZonedDateTime(scene.time, draft.timeZone);
-    const likelyPolicy =
-      policies.length === 1
-        ? policies[0]
-        : policies.find(({ plate, status }) => plate === activeVehicle?.plate && status === "active");
+    const likelyPolicy = policies.find(({ plate, status }) => plate === activeVehicle?.plate && status === "active");
     void addDraft({
       ...draft,
       policyId: likelyPolicy?.id,

@@ -6,11 +6,12 @@ import { Banner, NotificationPermissionBanner, OfflineBanner } from "@/component
 import { IconButton } from "@/components/Button";
 import { SectionLabel } from "@/components/Card";
 import { Screen } from "@/components/Screen";
-import { QueryContent, Skeleton } from "@/components/States";
+import { QueryContent } from "@/components/States";
 import { useClaim, type ClaimDetail } from "@/hooks/queries/claims";
 import type { ScreenProps } from "@/navigation/types";
 import { ClaimAppointments } from "./ClaimAppointments";
 import { ClaimReportSection } from "./ClaimReportSection";
+import { ClaimDetailSkeleton } from "./ClaimSkeletons";
 import { ClaimStatusCard } from "./ClaimStatusCard";
 import { ClaimTimeline } from "./ClaimTimeline";
 import { DocumentChecklist } from "./DocumentChecklist";
@@ -70,7 +71,7 @@ export function ClaimDetailScreen({ navigation, route }: ScreenProps<"ClaimDetai
       }
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<Skeleton hasSummary />}>
+      <QueryContent query={query} skeleton={<ClaimDetailSkeleton />}>
         {(claim) => <ClaimSections claim={claim} />}
       </QueryContent>
     </Screen>

@@ -9,13 +9,13 @@ import { Card } from "@/components/Card";
 import { Icon, IconTile } from "@/components/Icon";
 import { ListScreen } from "@/components/ListScreen";
 import { Inline, Stack } from "@/components/Stack";
-import { EmptyState, QueryPlaceholder, SkeletonBlock } from "@/components/States";
+import { EmptyState, QueryPlaceholder } from "@/components/States";
 import { Touchable } from "@/components/Touchable";
-import { radii } from "@/constants/theme";
 import { useClaims, type ClaimSummary } from "@/hooks/queries/claims";
 import type { ScreenProps } from "@/navigation/types";
 import { ClaimDraftCard } from "@/screens/home/ClaimDraftCard";
 import { ClaimProgress } from "./ClaimProgress";
+import { ClaimListSkeleton } from "./ClaimSkeletons";
 import { useClaimHeadline } from "./useClaimHeadline";
 
 function ClaimCard({ claim }: { claim: ClaimSummary }): ReactElement {
@@ -56,16 +56,6 @@ function ClaimCard({ claim }: { claim: ClaimSummary }): ReactElement {
         )}
       </Card>
     </Touchable>
-  );
-}
-
-function ClaimListSkeleton(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Stack gap="md" accessible role="progressbar" aria-label={t("loading")}>
-      <SkeletonBlock height={180} radius={radii.card} />
-      <SkeletonBlock height={112} radius={radii.card} />
-    </Stack>
   );
 }
 

@@ -10,6 +10,7 @@ import { Touchable } from "@/components/Touchable";
 import { radii } from "@/constants/theme";
 import type { ClaimDetail } from "@/hooks/queries/claims";
 import { useFormat } from "@/hooks/useFormat";
+import { formatPhone } from "@/lib/i18n/format";
 
 function PhotoGrid({ photos }: Pick<ClaimDetail, "photos">): ReactElement {
   const { t } = useTranslation("claims");
@@ -38,7 +39,12 @@ export function ClaimReportSection({ claim }: { claim: ClaimDetail }): ReactElem
   const { formatDateTime } = useFormat();
   const formatAnswer = (answer: boolean | null): string | false =>
     answer !== null && t(answer ? "report.yes" : "report.no");
-  const otherParty = [claim.otherPartyName, claim.otherPartyPhone, claim.otherPartyPlate, claim.otherPartyInsurer];
+  const otherParty = [
+    claim.otherPartyName,
+    formatPhone(claim.otherPartyPhone ?? ""),
+    claim.otherPartyPlate,
+    claim.otherPartyInsurer,
+  ];
   const details = [
     { label: t("report.description"), value: claim.description },
     { label: t("report.time"), value: formatDateTime(claim.incidentAt, "full", claim.incidentTimeZone) },

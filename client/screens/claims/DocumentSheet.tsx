@@ -48,6 +48,7 @@ export function DocumentSheet({ claimId, document, name, onClose }: DocumentShee
   const { photo, pickPhoto, discardPhoto } = usePickedPhoto();
   const submission = useSubmitClaimDocument(claimId, document.id);
   const [uploadFraction, setUploadFraction] = useState(0);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const shownPhoto = photo ?? document.photoId;
   const isReplaceable = document.status !== "accepted";
 
@@ -67,12 +68,23 @@ export function DocumentSheet({ claimId, document, name, onClose }: DocumentShee
     discardPhoto();
   }
 
+  // The question replaces the sheet's content, since iOS cannot dismiss two stacked modals at once.
+  if (isConfirmingDiscard) {
+    const keepPhoto = (): void => setIsConfirmingDiscard(false);
+    return (
+      <Sheet isOpen title={t("documents.discardTitle")} message={t("documents.discardMessage")} onClose={keepPhoto}>
+        <Button label={t("common:discard.confirm")} variant="danger" onPress={onClose} />
+        <Button label={t("documents.keepPhoto")} variant="surface" onPress={keepPhoto} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
       isOpen
       title={name}
       message={isReplaceable && !photo ? t("documents.guidance") : undefined}
-      onClose={onClose}
+      onClose={photo ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {!photo && document.retakeReason && (
         <Banner tone="warning" icon="rotate-ccw" message={t("documents.retake", { reason: document.retakeReason })} />

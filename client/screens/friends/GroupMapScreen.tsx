@@ -20,8 +20,6 @@ import { SharingControl } from "./SharingControl";
 
 const MS_PER_MINUTE = 60_000;
 const REGION_WITHOUT_POSITIONS = getRegionAround(MAJOR_CITIES[0], 0.3);
-// The camera moves only when the region's values change, so a repeated region differs by this invisible amount.
-const REGION_EPSILON = 1e-9;
 
 interface GroupMapProps {
   group: Group;
@@ -41,6 +39,7 @@ function GroupMap({ group, now, onShowDetails }: GroupMapProps): ReactElement {
 
   // The camera moves by itself only when the count of positions grows, so that a refresh does not undo panning.
   const [region, setRegion] = useState<MapRegion | null>(null);
+  const [cameraKey, setCameraKey] = useState(0);
   const [framedCount, setFramedCount] = useState(0);
   if (positions.length > framedCount) {
     setFramedCount(positions.length);
@@ -48,7 +47,8 @@ function GroupMap({ group, now, onShowDetails }: GroupMapProps): ReactElement {
   }
 
   function moveCamera(target: MapRegion): void {
-    setRegion(target.lat === region?.lat ? { ...target, lat: target.lat + REGION_EPSILON } : target);
+    setRegion(target);
+    setCameraKey(cameraKey + 1);
   }
 
   function formatPositionAge(at: string): string {
@@ -83,7 +83,7 @@ function GroupMap({ group, now, onShowDetails }: GroupMapProps): ReactElement {
   return (
     <MapScreen
       maxPanelHeight="52%"
-      map={{ region: region ?? REGION_WITHOUT_POSITIONS, markers: members.flatMap(listMarkers) }}
+      map={{ region: region ?? REGION_WITHOUT_POSITIONS, cameraKey, markers: members.flatMap(listMarkers) }}
       actions={
         <>
           {enclosingRegion && (

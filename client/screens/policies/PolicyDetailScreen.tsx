@@ -9,15 +9,16 @@ import { Section } from "@/components/Card";
 import { Icon, type IconName } from "@/components/Icon";
 import { Row, RowGroup } from "@/components/Row";
 import { Screen } from "@/components/Screen";
-import { EmptyState, QueryContent, Skeleton } from "@/components/States";
+import { EmptyState, QueryContent } from "@/components/States";
 import { usePolicies, type Policy } from "@/hooks/queries/policies";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useAdapters } from "@/hooks/useServices";
 import { summarizePolicyStatus } from "@/lib/domain/policyStatus";
-import { getLocalDate } from "@/lib/i18n/format";
+import { formatPhone, getLocalDate } from "@/lib/i18n/format";
 import type { ScreenProps } from "@/navigation/types";
 import { PolicyCard } from "./PolicyCard";
+import { PolicyDetailSkeleton } from "./PolicySkeletons";
 
 type Period = Policy["currentPeriod"];
 
@@ -36,7 +37,13 @@ function HotlineRow(): ReactElement {
   return (
     <CallAction phone={assistancePhone}>
       {(startCall) => (
-        <Row icon="phone" tone="danger" title={t("detail.hotline")} detail={assistancePhone} onPress={startCall} />
+        <Row
+          icon="phone"
+          tone="danger"
+          title={t("detail.hotline")}
+          detail={formatPhone(assistancePhone)}
+          onPress={startCall}
+        />
       )}
     </CallAction>
   );
@@ -146,7 +153,7 @@ export function PolicyDetailScreen({ navigation, route }: ScreenProps<"PolicyDet
       }
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<Skeleton hasSummary />}>
+      <QueryContent query={query} skeleton={<PolicyDetailSkeleton />}>
         {() =>
           policy ? (
             <PolicyContent policy={policy} />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ListScreen } from "@/components/ListScreen";
-import { EmptyState, QueryPlaceholder, Skeleton } from "@/components/States";
+import { EmptyState, QueryPlaceholder } from "@/components/States";
 import { Touchable } from "@/components/Touchable";
 import { usePolicies, type Policy } from "@/hooks/queries/policies";
 import { useFormat } from "@/hooks/useFormat";
@@ -12,6 +12,7 @@ import { summarizePolicyStatus } from "@/lib/domain/policyStatus";
 import { getLocalDate } from "@/lib/i18n/format";
 import type { ScreenProps } from "@/navigation/types";
 import { PolicyCard } from "./PolicyCard";
+import { PolicyListSkeleton } from "./PolicySkeletons";
 
 export function PolicyListScreen({ navigation }: ScreenProps<"PolicyList">): ReactElement {
   const { t } = useTranslation("policies");
@@ -62,7 +63,7 @@ export function PolicyListScreen({ navigation }: ScreenProps<"PolicyList">): Rea
             <Button label={t("list.getQuote")} variant="plain" onPress={() => navigation.navigate("QuoteRequest")} />
           </EmptyState>
         ) : (
-          <QueryPlaceholder query={query} skeleton={<Skeleton hasSummary rowCount={0} />} />
+          <QueryPlaceholder query={query} skeleton={<PolicyListSkeleton />} />
         )
       }
     />

@@ -14,6 +14,7 @@ import { getVehicleName } from "@/components/VehicleSheet";
 import { useQuote, type Quote } from "@/hooks/queries/quotes";
 import { useFormat } from "@/hooks/useFormat";
 import { getQuoteStage } from "@/lib/domain/quote";
+import { formatPhone } from "@/lib/i18n/format";
 import type { ScreenProps } from "@/navigation/types";
 import { OfferActions } from "./OfferActions";
 
@@ -42,7 +43,7 @@ function QuoteSummary({ quote }: { quote: Quote }): ReactElement {
           <SummaryBody variant="smallStrong">{t("detail.yearlyPremium")}</SummaryBody>
         </Stack>
       )}
-      <SummaryBody aria-live="polite">{t(`stages.${stage}.message`, { phone: quote.phone })}</SummaryBody>
+      <SummaryBody aria-live="polite">{t(`stages.${stage}.message`, { phone: formatPhone(quote.phone) })}</SummaryBody>
       {quote.state !== "closed" && (
         <ProgressSegments
           isOnSummary
@@ -99,7 +100,7 @@ function QuoteContent({ quote }: { quote: Quote }): ReactElement {
             title={t("estimate.range", { min: formatMoney(estimate.min), max: formatMoney(estimate.max) })}
             detail={t("detail.estimate")}
           />
-          <Row icon="map-pin" tone="warning" title={quote.city} detail={quote.phone} />
+          <Row icon="map-pin" tone="warning" title={quote.city} detail={formatPhone(quote.phone)} />
         </RowGroup>
       </Section>
     </>

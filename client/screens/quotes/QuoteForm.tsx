@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { PhoneField } from "@/components/AccountFields";
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardGuard } from "@/components/DiscardGuard";
@@ -19,6 +20,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { hasErrorCode, isRetryableError } from "@/lib/api/errors";
 import { MAX_SUM_INSURED, MIN_SUM_INSURED, parseSumInsured } from "@/lib/domain/quote";
 import { playSuccessHaptic } from "@/lib/haptics";
+import { formatPhone } from "@/lib/i18n/format";
 import { CoverageChoices } from "./CoverageChoices";
 
 interface QuoteFormValues extends Pick<Quote, "coverage" | "city" | "phone"> {
@@ -47,7 +49,7 @@ export function QuoteForm({ header, defaultVehicle, onSent }: QuoteFormProps): R
       sumInsured: "",
       coverage: "comprehensive",
       city: "",
-      phone: profile?.phone ?? "",
+      phone: formatPhone(profile?.phone ?? ""),
     },
   });
   const { control } = form;
@@ -61,7 +63,6 @@ export function QuoteForm({ header, defaultVehicle, onSent }: QuoteFormProps): R
   const isOutcomeUnknown =
     request.isError && isRetryableError(request.error) && !hasErrorCode(request.error, "rate_limited");
   const isEditable = !request.isPending && !isOutcomeUnknown;
-  const requiredRule = { required: t("common:errors.required") };
   const sumInsuredError = t("request.sumInsuredError", {
     min: formatMoney(MIN_SUM_INSURED),
     max: formatMoney(MAX_SUM_INSURED),
@@ -128,7 +129,7 @@ export function QuoteForm({ header, defaultVehicle, onSent }: QuoteFormProps): R
       <FormTextField
         control={control}
         name="city"
-        rules={requiredRule}
+        rules={{ required: t("common:errors.required") }}
         label={t("fields.city")}
         hint={t("request.cityHint")}
         autoCapitalize="words"
@@ -137,16 +138,7 @@ export function QuoteForm({ header, defaultVehicle, onSent }: QuoteFormProps): R
         maxLength={80}
         editable={isEditable}
       />
-      <FormTextField
-        control={control}
-        name="phone"
-        rules={requiredRule}
-        label={t("fields.phone")}
-        inputMode="tel"
-        autoComplete="tel"
-        maxLength={24}
-        editable={isEditable}
-      />
+      <PhoneField control={control} name="phone" hint={t("request.phoneHint")} editable={isEditable} />
       <VehicleSheet
         isOpen={isChoosingVehicle}
         selectedId={vehicle.id}

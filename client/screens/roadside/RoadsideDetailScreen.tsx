@@ -13,6 +13,7 @@ import { QueryPlaceholder, Skeleton } from "@/components/States";
 import { useCancelRoadsideRequest, useRoadsideRequest, type RoadsideRequest } from "@/hooks/queries/roadside";
 import { useServerNow } from "@/hooks/useServerNow";
 import { isRequestStale } from "@/lib/domain/roadsideProgress";
+import { formatPhone } from "@/lib/i18n/format";
 import type { ScreenProps } from "@/navigation/types";
 import { PROBLEM_APPEARANCES } from "./appearance";
 import { RequestStatus } from "./RequestStatus";
@@ -59,7 +60,12 @@ function RequestRows({ request }: { request: RoadsideRequest }): ReactElement {
         detail={note ? formatCoordinates(request) : t("live.location")}
       />
       {request.state === "pending" && (
-        <Row icon="phone-incoming" tone="success" title={request.callbackPhone} detail={t("live.callback")} />
+        <Row
+          icon="phone-incoming"
+          tone="success"
+          title={formatPhone(request.callbackPhone)}
+          detail={t("live.callback")}
+        />
       )}
     </RowGroup>
   );

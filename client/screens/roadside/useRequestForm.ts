@@ -8,6 +8,7 @@ import { ApiError, isRetryableError } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 import { isFixPoor } from "@/lib/domain/roadsideProgress";
 import { playSuccessHaptic } from "@/lib/haptics";
+import { formatPhone } from "@/lib/i18n/format";
 import type { RoadsideProblem } from "./appearance";
 
 /** A property is absent until the driver or the GPS sets it. */
@@ -34,7 +35,7 @@ export function useRequestForm(onSent: (requestId: string) => void) {
   const [isConfirmingPosition, setIsConfirmingPosition] = useState(false);
   const [unansweredAtMs, setUnansweredAtMs] = useState<number | null>(null);
 
-  const { problem, position, note = "", callbackPhone = profile?.phone ?? "" } = edits;
+  const { problem, position, note = "", callbackPhone = formatPhone(profile?.phone ?? "") } = edits;
   const vehicle = vehicles?.find((candidate) => candidate.id === edits.vehicleId) ?? activeVehicle;
   // After a call without an answer, only a later load of the open request shows whether it arrived.
   const isOutcomeUnknown = unansweredAtMs !== null && openRequestQuery.dataUpdatedAt < unansweredAtMs;

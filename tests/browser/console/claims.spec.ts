@@ -1,13 +1,5 @@
-import type { Page } from "@playwright/test";
+import { completeStep } from "../support/claimConsole";
 import { expect, listSeriousViolations, test } from "../support/consoleTest";
-
-/** Opens a step's form, fills it and submits it. The form's submit button has the step's name. */
-async function completeStep(page: Page, name: string, fillForm?: () => Promise<unknown>) {
-  await page.getByRole("button", { name, exact: true }).click();
-  await fillForm?.();
-  await page.getByRole("button", { name, exact: true }).click();
-  await expect(page.getByRole("button", { name: "Cancel" })).toBeHidden();
-}
 
 test("staff take a claim from submitted to closed", async ({ page, server, staff }) => {
   const { driver, claim } = await server.call("createClaimScenario");

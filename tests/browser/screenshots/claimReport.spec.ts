@@ -1,16 +1,9 @@
 import type { Page } from "@playwright/test";
 import { drawCloseUp, drawWholeCar } from "../../../server/dev/sampleData/claimDrawings";
+import { choosePhoto } from "../support/photoChooser";
 import { test } from "../support/screenshotTest";
 
-/** Presses a control that opens the photo picker, and answers with a rendering of `svg`. */
-async function choosePhoto(page: Page, label: string, svg: string) {
-  const drawingPage = await page.context().newPage();
-  await drawingPage.setContent(svg);
-  const buffer = await drawingPage.locator("svg").screenshot();
-  await drawingPage.close();
-  const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), page.getByLabel(label).click()]);
-  await fileChooser.setFiles({ name: "damage.png", mimeType: "image/png", buffer });
-}
+const HOUR_MS = 3_600_000;
 
 const scrollTo = (page: Page, text: string) => page.getByText(text).last().scrollIntoViewIfNeeded();
 
@@ -111,6 +104,70 @@ test("Rescheduling, and an expired policy", async ({ app, page, server }) => {
   await app.capture("claim-step2-uncovered");
   await app.press("Close the report");
   await app.capture("claim-close-sheet");
+});
+
+test("The wizard while loading, after an error and after a refusal", async ({ app, page, server }) => {
+  const driver = await server.call("createPolicyholder");
+  async function startReport() {
+    await app.open(driver);
+    await app.press("Claim");
+    await app.press("It just happened");
+    await app.press("I'm safe, start the report");
+  }
+
+  await app.breakRequests("/policies", "hang");
+  await startReport();
+  await app.capture("claim-step1-loading");
+  await app.breakRequests("/policies", "error");
+  await startReport();
+  await page.getByText("This didn't load").waitFor();
+  await app.capture("claim-step1-error");
+
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await app.press("Retry");
+  await app.press("Continue");
+  await app.press("Collision");
+  await app.fill("Description", "A gate scraped the rear door.");
+  await app.press("Continue");
+  await choosePhoto(page, "Take photo: Close-up", drawCloseUp("silver"));
+  await page.getByLabel(/^Remove photo/).waitFor();
+  await app.breakRequests("/survey-slots", "hang");
+  await app.press("Continue");
+  await app.capture("claim-step4-loading");
+  await app.breakRequests("/survey-slots", "error");
+  await app.press("Back");
+  await app.press("Continue");
+  await page.getByText("This didn't load").waitFor();
+  await app.capture("claim-step4-error");
+
+  await app.press("Book later");
+  await page.context().setOffline(true);
+  await app.press("Submit claim");
+  await app.press("Back to Home");
+  await server.requestAs(await server.call("createStaff"), "DELETE", `/staff/policies/${driver.policy.id}/link`);
+  await page.context().setOffline(false);
+  await page.getByRole("alert").waitFor();
+  await app.capture("home-refused-claim");
+  await app.press(/^Your report needs/);
+  await page.getByRole("alert").waitFor({ state: "detached" });
+  await app.capture("claim-refused");
+});
+
+test("A survey that is too close to move", async ({ app, page, server }) => {
+  const slot = await server.call("createSurveySlot", { daysAhead: 4 });
+  const { driver } = await server.call("createClaimScenario", { surveySlotId: slot.id });
+  await app.open(driver);
+  await app.press(/^Your survey is booked/);
+  await app.press(/^Change the time/);
+  await app.press(/^\d\d:\d\d WIB/);
+  await server.call("setTime", new Date(Date.parse(slot.start) - HOUR_MS));
+  await app.press(/^Book /);
+  await page.getByText("This survey can't be changed here").waitFor();
+  await page.getByRole("alert").waitFor({ state: "detached" });
+  await app.capture("claim-survey-locked");
+  await app.press("Back");
+  await page.getByText("Need another time?").waitFor();
+  await app.capture("claim-survey-too-close");
 });
 
 test("Survey slots in the console", async ({ staffConsole, page }) => {

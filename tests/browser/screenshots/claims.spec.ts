@@ -51,6 +51,9 @@ test("claims that need the driver", async ({ app, page }) => {
   await (await fileChooser).setFiles(IMAGE_PATH);
   await page.getByText("Send photo").waitFor();
   await app.capture("claim-document-preview");
+  await app.press("Close");
+  await app.capture("claim-document-discard");
+  await app.press("Keep photo");
   await app.press("Send photo");
   await page.getByText("Photo sent").waitFor();
   await app.capture("claim-document-sent");

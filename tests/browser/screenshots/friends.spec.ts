@@ -51,3 +51,14 @@ test("friends without content", async ({ app, server }) => {
   await app.press("Friends");
   await app.capture("friends-error");
 });
+
+test("a member removed from a group", async ({ app, page, server }) => {
+  const [owner, member] = [await server.call("createDriver"), await server.call("createDriver")];
+  const group = await server.call("createFriendGroup", [owner.id, member.id]);
+  await app.open(member);
+  await app.press("Friends");
+  await page.getByText("Puncak trip").waitFor();
+  await server.requestAs(owner, "DELETE", `/groups/${group.id}/members/${member.id}`);
+  await app.press(/^Puncak trip/);
+  await app.capture("friends-removed");
+});

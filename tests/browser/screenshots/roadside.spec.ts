@@ -62,6 +62,32 @@ test("roadside history and the other states", async ({ app, page, server }) => {
   await app.capture("roadside-history-empty");
   await app.press("Request help");
   await app.capture("roadside-no-policy");
+
+  const driverWithoutVehicle = await server.call("createDriver");
+  await server.call("createPolicy", { userId: driverWithoutVehicle.id });
+  await app.open(driverWithoutVehicle);
+  await app.press("Roadside");
+  await app.capture("roadside-no-vehicle");
+});
+
+test("roadside while loading and after an error", async ({ app, page }) => {
+  async function openHistory() {
+    await app.open();
+    await app.press("More");
+    await app.press(/^Roadside assistance/);
+  }
+
+  await app.breakRequests("/roadside-requests/", "hang");
+  await openHistory();
+  await app.press(/^Flat tire/);
+  await app.capture("roadside-detail-loading");
+  await app.breakRequests("/roadside-requests", "hang");
+  await openHistory();
+  await app.capture("roadside-history-loading");
+  await app.breakRequests("/roadside-requests", "error");
+  await openHistory();
+  await page.getByText("This didn't load").waitFor();
+  await app.capture("roadside-history-error");
 });
 
 test("the roadside queue", async ({ staffConsole, page }) => {

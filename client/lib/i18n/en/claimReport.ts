@@ -219,6 +219,7 @@ export const claimReport = {
     chooseTime: "Choose a time",
     confirm: "Book {{time}}",
     booked: "Survey booked for {{time}}.",
+    messageUs: "Message us",
     lockedTitle: "This survey can't be changed here",
     lockedMessage: "You can move a survey until 24 hours before it. After that, call or message us and we'll help.",
   },

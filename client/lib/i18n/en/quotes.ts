@@ -8,7 +8,7 @@ export const quotes = {
     declined: { label: "Declined", message: "You said no thanks, so this quote is closed." },
     closed: { label: "Closed", message: "We closed this quote. You can ask for a new one at any time." },
   },
-  fields: { vehicle: "Vehicle", sumInsured: "Sum insured", coverage: "Coverage", city: "City", phone: "Phone" },
+  fields: { vehicle: "Vehicle", sumInsured: "Sum insured", coverage: "Coverage", city: "City" },
   estimate: {
     label: "Estimate per year",
     range: "{{min}} – {{max}}",
@@ -28,6 +28,7 @@ export const quotes = {
     noVehicleMessage: "The price depends on your car and the region of its plate.",
     sumInsuredHint: "About what your car would sell for today.",
     sumInsuredError: "Enter an amount from {{min}} to {{max}}.",
+    phoneHint: "We call this number about your quote.",
     cityHint: "Where the car is usually kept.",
     offline: "You need a connection to send this.",
     outcomeUnknown: "We couldn't confirm that it arrived. Send it again; it won't be doubled.",

@@ -225,6 +225,7 @@ export const claimReport = {
     chooseTime: "Pilih jam",
     confirm: "Pesan {{time}}",
     booked: "Survei dijadwalkan {{time}}.",
+    messageUs: "Kirim pesan",
     lockedTitle: "Jadwal ini tidak bisa diubah di sini",
     lockedMessage:
       "Jadwal bisa diubah sampai 24 jam sebelum survei. Setelah itu, telepon atau kirim pesan kepada kami.",

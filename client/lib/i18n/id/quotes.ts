@@ -18,7 +18,6 @@ export const quotes: typeof en = {
     sumInsured: "Harga pertanggungan",
     coverage: "Jenis jaminan",
     city: "Kota",
-    phone: "Nomor telepon",
   },
   estimate: {
     label: "Perkiraan per tahun",
@@ -39,6 +38,7 @@ export const quotes: typeof en = {
     noVehicleMessage: "Premi bergantung pada mobil Anda dan wilayah pelatnya.",
     sumInsuredHint: "Kira-kira harga pasar mobil Anda saat ini.",
     sumInsuredError: "Isi jumlah antara {{min}} dan {{max}}.",
+    phoneHint: "Kami menghubungi nomor ini terkait penawaran Anda.",
     cityHint: "Tempat mobil biasa disimpan.",
     offline: "Perlu koneksi untuk mengirim permintaan.",
     outcomeUnknown: "Permintaan belum pasti sampai. Kirim lagi; tidak akan tercatat ganda.",

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
@@ -72,6 +72,16 @@ export function PolicyStep({ draft, onChange }: StepProps): ReactElement {
   const navigation = useNavigation();
   const query = usePolicies();
   const linkPolicy = (): void => navigation.navigate("PolicyLink");
+
+  // Covers a policy that loads, or is linked, after the draft has started.
+  const onlyPolicyId = query.data?.length === 1 ? query.data[0]?.id : undefined;
+  const selectDefaultPolicy = useEffectEvent((policyId: string) => {
+    // After a refusal, the remaining policy is probably for another car.
+    if (!draft.policyId && !draft.refusalCode) onChange({ policyId });
+  });
+  useEffect(() => {
+    if (onlyPolicyId) selectDefaultPolicy(onlyPolicyId);
+  }, [onlyPolicyId]);
 
   if (!query.data) return <QueryPlaceholder query={query} skeleton={<Skeleton rowCount={2} />} />;
   if (query.data.length === 0) {
