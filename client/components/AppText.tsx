@@ -3,6 +3,15 @@ import { Text, type TextProps } from "react-native";
 import { typography, type Tone } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
+const MAX_FONT_SCALE = 2;
+// Titles are already large; at 200% a single word would no longer fit a line.
+const TITLE_MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.4,
+  subheading: 1.65,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
@@ -13,11 +22,9 @@ export interface AppTextProps extends TextProps {
 
 export function AppText({ variant = "body", tone, color, isCentered, style, ...props }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  // Titles are already large; at 200% a single word would no longer fit a line.
-  const isTitle = typography[variant].fontSize >= typography.heading.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={isTitle ? 1.4 : 2}
+      maxFontSizeMultiplier={TITLE_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: color ?? colors[tone ?? "text"] },

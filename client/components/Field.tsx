@@ -95,7 +95,7 @@ export function PickerField({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   text: { flexShrink: 1 },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.sm },
   control: {
     minHeight: sizes.control,
     flexDirection: "row",

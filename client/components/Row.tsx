@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   trailing: { maxWidth: "45%", alignItems: "flex-end" },
   // With large text, a wide trailing value moves to its own line, and a switch or icon stays.
-  wrappingRow: { flexWrap: "wrap", rowGap: spacing.xs },
+  wrappingRow: { flexWrap: "wrap", alignContent: "center", rowGap: spacing.xs },
   wrappingText: { flexGrow: 1, flexBasis: "55%" },
   wrappingTrailing: { maxWidth: "100%", marginLeft: "auto" },
   divided: { borderTopWidth: 1 },

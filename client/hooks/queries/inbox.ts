@@ -46,6 +46,8 @@ export function useMarkMessageRead(): (id: string) => void {
     mutationFn: (id: string) => api.PUT("/inbox/{id}/read", { params: { path: { id } } }),
     // Unlike other writes, this one does no harm when it arrives late, so it waits for a connection.
     networkMode: "online",
+    // React Query polls a waiting mutation at this interval once its screen has closed.
+    gcTime: Infinity,
     meta: { isErrorHandled: true },
     onSuccess: (_response, id) =>
       applyInboxChange(queryClient, (items) =>

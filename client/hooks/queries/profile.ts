@@ -5,7 +5,7 @@ import type { Schemas } from "@/lib/api/types";
 
 export type Profile = Schemas["Profile"];
 
-export const PROFILE_QUERY_KEY = ["profile"];
+const PROFILE_QUERY_KEY = ["profile"];
 
 export function useProfile() {
   const { api } = useAccount();

@@ -3,7 +3,7 @@ import type { CsvRecord } from "./types";
 
 export const DELIMITERS = [",", ";", "\t", "|"];
 
-export function countLineBreaks(text: string): number {
+function countLineBreaks(text: string): number {
   return text.split("\n").length - 1;
 }
 

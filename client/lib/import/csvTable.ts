@@ -19,7 +19,7 @@ export interface CsvTable<Column extends string> {
 }
 
 /** `" Total_Cost (Rp)"` becomes `totalcost`. */
-export function normalizeHeader(header: string): string {
+function normalizeHeader(header: string): string {
   return header.toLowerCase().replace(/[([].*|[^a-z]/gs, "");
 }
 

@@ -7,11 +7,12 @@ import type { Language } from "@/lib/i18n";
 export interface Preferences {
   language: Language | "system";
   theme: "system" | "light" | "dark";
+  isReminderAlertEnabled: boolean;
 }
 
 export async function createPreferenceStore(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {
   const store = createStore<Preferences>()(
-    persist((): Preferences => ({ language: "system", theme: "system" }), {
+    persist((): Preferences => ({ language: "system", theme: "system", isReminderAlertEnabled: true }), {
       name: "preferences",
       storage: createJSONStorage(() => storage),
       skipHydration: true,

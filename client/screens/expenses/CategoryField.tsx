@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { Selectable } from "@/components/Choices";
 import { Icon } from "@/components/Icon";
 import { radii, sizes, spacing } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTheme } from "@/hooks/useTheme";
 import { EXPENSE_CATEGORIES } from "@/lib/domain/expense";
 import type { ExpenseFormValues } from "@/lib/domain/expenseForm";
@@ -16,6 +17,7 @@ import { CATEGORY_APPEARANCES } from "./categories";
 export function CategoryField({ control }: { control: Control<ExpenseFormValues> }): ReactElement {
   const { t } = useTranslation("expenses");
   const { colors } = useTheme();
+  const flexBasis = useHasLargeText() ? "30%" : "auto";
   const { value, onChange } = useController({ control, name: "category" }).field;
 
   return (
@@ -31,7 +33,7 @@ export function CategoryField({ control }: { control: Control<ExpenseFormValues>
             label={label}
             isSelected={isSelected}
             onPress={() => onChange(category)}
-            style={[styles.choice, isSelected && { backgroundColor: colors.primary }]}
+            style={[styles.choice, { flexBasis }, isSelected && { backgroundColor: colors.primary }]}
           >
             <Icon name={icon} tone={tone} color={selectedColor} />
             <AppText variant="captionMedium" color={selectedColor}>

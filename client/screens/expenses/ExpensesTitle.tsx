@@ -12,11 +12,13 @@ import { Touchable } from "@/components/Touchable";
 import { getVehicleName, VehicleSheet } from "@/components/VehicleSheet";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useChooseActiveVehicle, type Vehicle } from "@/hooks/queries/vehicles";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTheme } from "@/hooks/useTheme";
 
 function VehicleSwitch({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation("expenses");
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const chooseActiveVehicle = useChooseActiveVehicle();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -24,7 +26,7 @@ function VehicleSwitch({ vehicle }: { vehicle: Vehicle }): ReactElement {
       <Touchable
         label={t("switchVehicle", { vehicle: getVehicleName(vehicle) })}
         onPress={() => setIsOpen(true)}
-        style={[styles.vehicle, { backgroundColor: colors.surface }]}
+        style={[styles.vehicle, hasLargeText ? styles.wide : styles.narrow, { backgroundColor: colors.surface }]}
       >
         <AppText variant="smallStrong" numberOfLines={1} style={styles.shrinking}>
           {vehicle.model}
@@ -96,7 +98,6 @@ export function ExpensesTitle({ vehicle }: { vehicle: Vehicle | undefined }): Re
 
 const styles = StyleSheet.create({
   vehicle: {
-    maxWidth: "36%",
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
@@ -105,5 +106,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     borderRadius: radii.pill,
   },
+  narrow: { maxWidth: "36%" },
+  // Wraps under the title, and leaves room for the menu.
+  wide: { flexGrow: 1, flexBasis: "70%", justifyContent: "space-between" },
   shrinking: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { Touchable } from "@/components/Touchable";
 import { radii, spacing } from "@/constants/theme";
 import type { InboxMessage } from "@/hooks/queries/inbox";
 import { useFormat } from "@/hooks/useFormat";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useTheme } from "@/hooks/useTheme";
 
 const THUMBNAIL_SIZE = 48;
@@ -17,6 +18,7 @@ export function MessageRow({ message, onPress }: { message: InboxMessage; onPres
   const { t } = useTranslation("inbox");
   const { colors } = useTheme();
   const { formatDate } = useFormat();
+  const titleLineCount = useHasLargeText() ? 4 : 2;
   const { title, body, imageId, isRead } = message;
   const date = formatDate(message.publishedAt, "short");
 
@@ -29,7 +31,7 @@ export function MessageRow({ message, onPress }: { message: InboxMessage; onPres
       )}
       <Stack gap="xs" isFlexible>
         <Inline align="baseline">
-          <AppText variant={isRead ? "body" : "bodyStrong"} numberOfLines={2} style={styles.text}>
+          <AppText variant={isRead ? "body" : "bodyStrong"} numberOfLines={titleLineCount} style={styles.text}>
             {title}
           </AppText>
           <AppText variant="caption" tone={isRead ? "neutral" : "primary"}>

@@ -6,6 +6,7 @@ import { LocationFailureBanner } from "@/components/LocationPicker";
 import { Sheet } from "@/components/Sheet";
 import { Skeleton } from "@/components/States";
 import { SEARCH_RADIUS_METERS, usePlaces, type Place, type PlaceFilter } from "@/hooks/queries/places";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { useMapApp } from "@/hooks/useMapApp";
 import { useScreenInsets } from "@/hooks/useScreenInsets";
 import { useAdapters } from "@/hooks/useServices";
@@ -20,13 +21,15 @@ import { SearchControls } from "./SearchControls";
 import { useSearchOrigin } from "./useSearchOrigin";
 
 const PANEL_HEIGHT_RATIO = 0.36;
+const LARGE_TEXT_PANEL_HEIGHT_RATIO = 0.5;
 
 export function NearbyScreen(): ReactElement {
   const { t } = useTranslation(["nearby", "common"]);
   const { colors } = useTheme();
   const hasMap = useAdapters().MapView !== null;
   const insets = useScreenInsets({ hasHeader: false });
-  const panelHeight = useWindowDimensions().height * PANEL_HEIGHT_RATIO + insets.bottom;
+  const panelHeightRatio = useHasLargeText() ? LARGE_TEXT_PANEL_HEIGHT_RATIO : PANEL_HEIGHT_RATIO;
+  const panelHeight = useWindowDimensions().height * panelHeightRatio + insets.bottom;
   const { openSearch } = useMapApp();
   const { origin, failure, ...locator } = useSearchOrigin();
   const [filter, setFilter] = useState<PlaceFilter>({ category: "gas_station" });

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/Badge";
-import { NotificationPermissionBanner } from "@/components/Banner";
 import { Button, IconButton } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { Row, RowGroup } from "@/components/Row";
@@ -21,6 +20,7 @@ import { getUrgency, type Urgency } from "@/lib/domain/reminderSchedule";
 import { suggestPlateReplacement } from "@/lib/domain/reminderSuggestions";
 import type { ScreenProps } from "@/navigation/types";
 import { MissingReminder } from "./MissingReminder";
+import { NotificationsOffBanner } from "./NotificationsOffBanner";
 import { SuggestionRow } from "./ReminderRow";
 import { RenewalSheet } from "./RenewalSheet";
 import { useReminderActions } from "./useReminderActions";
@@ -92,7 +92,7 @@ export function ReminderDetailScreen({ route, navigation }: ScreenProps<"Reminde
     >
       <ReminderHeadline reminder={reminder} now={now} />
       <SyncStateLabel state={syncState} />
-      <NotificationPermissionBanner message={t("permission")} />
+      <NotificationsOffBanner />
       <RowGroup>
         <Row
           icon="bell"

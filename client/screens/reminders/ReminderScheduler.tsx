@@ -4,6 +4,7 @@ import { useVehicles } from "@/hooks/queries/vehicles";
 import { useFormat } from "@/hooks/useFormat";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
 import { useOnForeground } from "@/hooks/useOnForeground";
+import { useReminderAlerts } from "@/hooks/useReminderAlerts";
 import { useAdapters } from "@/hooks/useServices";
 import { useReminders, useSyncStatus } from "@/hooks/useSyncedRecords";
 import type { ScheduledNotification } from "@/lib/adapters/types";
@@ -17,6 +18,7 @@ export function ReminderScheduler(): null {
   const { notifications } = useAdapters();
   const { data: vehicles } = useVehicles();
   const { status: permission } = useNotificationPermission();
+  const { isEnabled } = useReminderAlerts();
   const { isLoaded } = useSyncStatus();
   const reminders = useReminders();
 
@@ -35,11 +37,12 @@ export function ReminderScheduler(): null {
 
   function scheduleNotifications(): void {
     // Until storage is read, the empty list would cancel every pending notification.
-    if (isLoaded) void notifications.replaceScheduled("reminder", reminders.flatMap(buildNotifications));
+    if (!isLoaded) return;
+    void notifications.replaceScheduled("reminder", isEnabled ? reminders.flatMap(buildNotifications) : []);
   }
 
   const onInputChange = useEffectEvent(scheduleNotifications);
-  useEffect(() => onInputChange(), [isLoaded, reminders, vehicles, permission, t]);
+  useEffect(() => onInputChange(), [isLoaded, isEnabled, reminders, vehicles, permission, t]);
   // Fired notifications free slots under the system's limit, and the time zone may have changed.
   useOnForeground(scheduleNotifications);
   return null;

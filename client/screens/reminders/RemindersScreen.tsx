@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { NotificationPermissionBanner, OfflineBanner } from "@/components/Banner";
+import { OfflineBanner } from "@/components/Banner";
 import { Button, FloatingButton } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { RowGroup } from "@/components/Row";
@@ -20,6 +20,7 @@ import { useReminders, useSyncStatus } from "@/hooks/useSyncedRecords";
 import type { Reminder } from "@/lib/domain/reminder";
 import { getUrgency, sortByDueDate, type Urgency } from "@/lib/domain/reminderSchedule";
 import { listSuggestions } from "@/lib/domain/reminderSuggestions";
+import { NotificationsOffBanner } from "./NotificationsOffBanner";
 import { ReminderRow, SuggestionRow } from "./ReminderRow";
 import { RenewalSheet } from "./RenewalSheet";
 import { useRenewal } from "./useRenewal";
@@ -77,7 +78,7 @@ export function RemindersScreen(): ReactElement {
       {isListKnown && !hasReminders && <EmptyState icon="bell" title={t("empty.title")} message={t("empty.message")} />}
       {hasReminders && (
         <>
-          <NotificationPermissionBanner message={t("permission")} />
+          <NotificationsOffBanner />
           <Section title={t("sections.byDueDate")}>
             <RowGroup>
               {reminders.map((reminder) => (

@@ -1,11 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { NotificationPermissionBanner } from "@/components/Banner";
 import { Section } from "@/components/Card";
-import { Row, RowGroup, SwitchRow } from "@/components/Row";
+import { RowGroup, SwitchRow } from "@/components/Row";
 import { QueryContent } from "@/components/States";
 import { useProfile, useUpdateProfile, type Profile } from "@/hooks/queries/profile";
+import { useReminderAlerts } from "@/hooks/useReminderAlerts";
 
 const ALERT_TOGGLES = [
   { name: "isClaimAlertEnabled", icon: "file-text", tone: "warning" },
@@ -37,7 +37,7 @@ function AlertToggle({
 
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation("settings");
-  const navigation = useNavigation();
+  const reminderAlerts = useReminderAlerts();
   return (
     <Section title={t("notifications.title")}>
       <NotificationPermissionBanner message={t("notifications.blocked")} />
@@ -47,12 +47,13 @@ export function NotificationSection(): ReactElement {
             {ALERT_TOGGLES.map((toggle) => (
               <AlertToggle key={toggle.name} profile={profile} {...toggle} />
             ))}
-            <Row
+            <SwitchRow
               icon="bell"
               tone="success"
               title={t("notifications.reminders.title")}
               detail={t("notifications.reminders.detail")}
-              onPress={() => navigation.navigate("Tabs", { screen: "Reminders" }, { pop: true })}
+              value={reminderAlerts.isEnabled}
+              onChange={reminderAlerts.setIsEnabled}
             />
           </RowGroup>
         )}

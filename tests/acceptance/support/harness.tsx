@@ -6,6 +6,7 @@ import type { Adapters } from "@/lib/adapters/types";
 import { INSTALL_MARKER_KEY, SESSION_KEY } from "@/lib/stores/session";
 import { startRemoteServer, type RemoteServer } from "../../support/remoteServer";
 import { FakePhone } from "./FakePhone";
+import { clearPendingTimeouts } from "./pendingTimeouts";
 
 const SystemDate = Date;
 const appStateListeners = new Set<(state: string) => void>();
@@ -30,7 +31,10 @@ export function setUpServer() {
     globalThis.Date = SystemDate;
     await server.call("resetTime");
   });
-  afterAll(() => server.stop());
+  afterAll(async () => {
+    await server.stop();
+    clearPendingTimeouts();
+  });
   return server;
 }
 

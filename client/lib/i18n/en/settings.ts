@@ -22,7 +22,7 @@ export const settings = {
     isRoadsideAlertEnabled: { title: "Roadside help", detail: "Your unit and its arrival" },
     isQuoteAlertEnabled: { title: "Quotes", detail: "When an offer is ready" },
     isInboxAlertEnabled: { title: "Inbox", detail: "Information and promotions" },
-    reminders: { title: "Reminders", detail: "Turned on or off in each reminder" },
+    reminders: { title: "Reminders", detail: "Before a due date, on this phone" },
   },
   language: { title: "Language", system: "Automatic", en: "English", id: "Indonesia" },
   theme: { title: "Theme", system: "Automatic", light: "Light", dark: "Dark" },

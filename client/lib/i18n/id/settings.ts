@@ -24,7 +24,7 @@ export const settings: typeof en = {
     isRoadsideAlertEnabled: { title: "Bantuan darurat", detail: "Petugas dan waktu tiba" },
     isQuoteAlertEnabled: { title: "Penawaran", detail: "Saat premi sudah dihitung" },
     isInboxAlertEnabled: { title: "Kotak masuk", detail: "Informasi dan promo" },
-    reminders: { title: "Pengingat", detail: "Diatur di tiap pengingat" },
+    reminders: { title: "Pengingat", detail: "Sebelum jatuh tempo, di ponsel ini" },
   },
   language: { title: "Bahasa", system: "Otomatis", en: "English", id: "Indonesia" },
   theme: { title: "Tema", system: "Otomatis", light: "Terang", dark: "Gelap" },
