@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   addTwoPhotos,
   chooseSlot,
@@ -163,7 +163,8 @@ describe("a draft", () => {
     await launchApp(phone, { photoPicker: { pickImages, getPendingImages: async () => [] } });
     await startReportAtScene();
     await describeIncident();
-    await pressControl(/^Take photo: Close-up/);
+    // pressControl would wait for the camera, which never returns here.
+    fireEvent.press(screen.getByLabelText("Take photo: Close-up"));
     await waitFor(() => expect(pickImages).toHaveBeenCalled());
 
     await launchApp(phone, {
