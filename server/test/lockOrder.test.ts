@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it, vi } from "vitest";
 import {
+  buildClaimReport,
   createClaim,
   createDriver,
   createFriendGroup,
@@ -19,8 +20,7 @@ const staffClient = server.requestAs(await createStaff(server));
 
 const REGISTRY_LOCK = "select pg_advisory_xact_lock(hashtext('policy_registry'))";
 
-const buildRowLock = (tableName: string, id: string) =>
-  `select from ${tableName} where id = '${id}' for no key update nowait`;
+const buildRowLock = (tableName: string, id: string) => `select from ${tableName} where id = '${id}' for update nowait`;
 
 async function assertRequestIsBlocked() {
   const { rowCount } = await server.pool.query(
@@ -89,4 +89,36 @@ it("locks a cancelled slot's drivers in ID order", async () => {
   expect(
     await sendBetweenLocks(buildRowLock("users", firstDriver.id), buildRowLock("users", secondDriver.id), request),
   ).toBe(200);
+});
+
+it("locks the user before the vehicle in a roadside request", async () => {
+  const driver = await createPolicyholder(server);
+  const vehicleId = driver.vehicle.id;
+  const request = server
+    .requestAs(driver)
+    .post("/roadside-requests")
+    .send({
+      id: randomUUID(),
+      vehicleId,
+      problem: "battery",
+      lat: -6.26,
+      lng: 106.81,
+      accuracyMeters: 12,
+      note: null,
+      callbackPhone: driver.phone,
+    });
+
+  expect(await sendBetweenLocks(buildRowLock("users", driver.id), buildRowLock("vehicles", vehicleId), request)).toBe(
+    201,
+  );
+});
+
+it("locks the user before the photos in a claim report", async () => {
+  const driver = await createPolicyholder(server);
+  const report = await buildClaimReport(server, driver);
+  const request = server.requestAs(driver).post("/claims").send(report);
+
+  expect(
+    await sendBetweenLocks(buildRowLock("users", driver.id), buildRowLock("photos", report.photos[0].id), request),
+  ).toBe(201);
 });

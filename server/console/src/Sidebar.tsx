@@ -4,7 +4,7 @@ import { LogOut } from "react-feather";
 import { NavLink } from "react-router";
 import type { Schemas } from "./api/client";
 import { useSignOut } from "./api/session";
-import logoUrl from "./logo.svg";
+import { Brand } from "./components/Brand";
 import { sections } from "./pages";
 import type { Section } from "./pages/section";
 
@@ -31,13 +31,7 @@ export function Sidebar({ staff }: { staff: Schemas["StaffProfile"] }): ReactEle
   const signOut = useSignOut();
   return (
     <header className="sidebar">
-      <div className="brand">
-        <img src={logoUrl} alt="" />
-        <div>
-          <strong>Kemudi</strong>
-          <small>Staff console</small>
-        </div>
-      </div>
+      <Brand />
       <nav aria-label="Sections">
         {sections.map((section) => (
           <SectionLink key={section.path} section={section} />

@@ -52,7 +52,7 @@ export async function createOwnerRecords(server: TestServer) {
     surveySlotId: slot.id,
     locationId: slot.locationId,
     lastMessageId: await fixtures.createClaimMessage(server, { claimId: claim.id, staffId: staff.id }),
-    shareUntil: (await fixtures.sharePosition(server, group.id, userId)).toISOString(),
+    shareUntil: (await fixtures.sharePosition(server, group.id, owner)).toISOString(),
     incidentAt: (await fixtures.buildClaimReport(server, owner)).incidentAt,
     plate: "B 9876 XYZ",
     phone: "081234567890",

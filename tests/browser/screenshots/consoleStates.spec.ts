@@ -31,6 +31,12 @@ test("Every console page while loading, failed and without records", async ({ st
   }
 });
 
+test("A roadside request that no longer exists", async ({ staffConsole, page }) => {
+  await staffConsole.open(`/roadside?request=${crypto.randomUUID()}`);
+  await page.getByRole("dialog").getByRole("alert").waitFor();
+  await staffConsole.capture("roadside-deleted");
+});
+
 test("Every console page at tablet width", async ({ staffConsole, page }) => {
   for (const { name, path } of CONSOLE_PAGES) {
     await staffConsole.open(path);

@@ -1,20 +1,14 @@
 import type { ReactElement } from "react";
 import { useSignIn } from "../api/session";
+import { Brand } from "../components/Brand";
 import { Form, TextField } from "../components/Form";
-import logoUrl from "../logo.svg";
 
 export function SignInPage(): ReactElement {
   const signIn = useSignIn();
   return (
     <main className="sign-in">
       <div className="card stack">
-        <div className="brand">
-          <img src={logoUrl} alt="" />
-          <div>
-            <strong>Kemudi</strong>
-            <small>Staff console</small>
-          </div>
-        </div>
+        <Brand />
         <h1>Sign in</h1>
         <Form
           submitLabel="Sign in"

@@ -27,7 +27,7 @@
   color: var(--on-primary);
 }
 .button.secondary {
-  border-color: var(--border);
+  border-color: color-mix(in srgb, var(--primary) 35%, var(--surface));
   background: var(--surface);
   color: var(--primary);
 }
@@ -87,7 +87,8 @@
 
 .search {
   display: flex;
-  flex: 0 1 320px;
+  flex: 1 1 240px;
+  max-width: 320px;
   align-items: center;
   gap: 8px;
   height: 44px;

@@ -186,7 +186,10 @@
     flex-flow: row wrap;
   }
   .sidebar nav a {
-    gap: 8px;
+    gap: 6px;
+  }
+  .sidebar nav svg {
+    display: none;
   }
   .sidebar .staff {
     gap: 8px;

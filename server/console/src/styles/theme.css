@@ -14,8 +14,6 @@
   --accent: #6b3fc4;
   --scrim: rgb(4 18 28 / 45%);
   --summary: linear-gradient(135deg, #0a1f3a, #0f2855, #14124a);
-  --on-summary: #ffffff;
-  --summary-body: #c7d7f0;
 }
 
 @media (prefers-color-scheme: dark) {

@@ -37,6 +37,7 @@ export async function deleteUser(
 
   await context.db.transaction(async (db) => {
     const transactionContext = { ...context, db };
+    await db.delete(oneTimeCodes).where(eq(oneTimeCodes.email, email));
     await lockSharedRecords(db, userId);
     await closeRequestsForAccountDeletion(transactionContext, userId);
     await leaveAllGroups(transactionContext, userId);
@@ -44,7 +45,6 @@ export async function deleteUser(
       transactionContext,
       sql`${photos.userId} = ${userId} and (${photos.purpose} is null or ${photos.purpose} = 'receipt')`,
     );
-    await db.delete(oneTimeCodes).where(eq(oneTimeCodes.email, email));
     await revokeAccessTokens(db, userId);
     await db.delete(users).where(eq(users.id, userId));
   });

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { addMinutes } from "date-fns";
 import { and, eq, sql } from "drizzle-orm";
-import { getOnlyRow, type Database } from "../../db/database";
+import type { Database } from "../../db/database";
 import { addCalendarDays, getCalendarDate, TIME_ZONES, UTC_OFFSETS } from "../../domain/calendar";
 import { createFieldError, createIdConflictError, createNotFoundError } from "../../http/errors";
 import type { Context } from "../../http/route";
@@ -59,14 +59,15 @@ async function insertClaim(context: DriverContext, report: ClaimReport, requestH
   const { photos, surveySlotId, incidentAt, ...details } = report;
   const claimId = report.id;
   const incidentTime = parseIncidentTime(context, incidentAt);
+  // This lock conflicts only with the account's deletion, which locks the user before the photos.
+  const [claimant] = await db
+    .select({ claimantName: users.name, claimantEmail: users.email, claimantPhone: users.phone })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("key share");
+  if (!claimant) throw createNotFoundError("User", userId);
   const policyTerms = await getPolicyTerms(context, report.policyId, incidentTime.incidentDate);
   await attachPhotos(db, { ids: photos.map(({ id }) => id), userId, purpose: "claim" });
-  const claimant = getOnlyRow(
-    await db
-      .select({ claimantName: users.name, claimantEmail: users.email, claimantPhone: users.phone })
-      .from(users)
-      .where(eq(users.id, userId)),
-  );
   const isBooked =
     surveySlotId !== undefined &&
     (await isSlotBookable(context, surveySlotId, "driver")) &&

@@ -37,6 +37,7 @@ async function findRepeatedQuote({ db, userId }: DriverContext, input: QuoteInpu
 
 /** Returns undefined if a concurrent request has taken the ID. */
 async function insertQuote({ db, now, userId }: DriverContext, input: QuoteInput): Promise<Quote | undefined> {
+  await lockUser(db, userId);
   const [snapshot] = await db
     .select({
       plate: vehicles.plate,
@@ -47,8 +48,7 @@ async function insertQuote({ db, now, userId }: DriverContext, input: QuoteInput
     })
     .from(vehicles)
     .innerJoin(users, eq(users.id, vehicles.userId))
-    .where(and(eq(vehicles.id, input.vehicleId), eq(vehicles.userId, userId)))
-    .for("key share");
+    .where(and(eq(vehicles.id, input.vehicleId), eq(vehicles.userId, userId)));
   if (!snapshot) throw createNotFoundError("Vehicle", input.vehicleId);
   const [quote] = await db
     .insert(quotes)

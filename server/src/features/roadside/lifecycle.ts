@@ -3,12 +3,10 @@ import type { Database } from "../../db/database";
 import { ApiError } from "../../http/errors";
 import type { Context } from "../../http/route";
 import { users } from "../account/tables";
-import { vehicles } from "../vehicles/tables";
 import { isOpenCondition, roadsideRequests } from "./tables";
 
-/** Call this in the transaction that deletes the vehicle. Its row lock excludes a concurrent new request. */
+/** Call this in the transaction that deletes the vehicle, after `lockUser`, which excludes a concurrent new request. */
 export async function assertVehicleHasNoOpenRequest(db: Database, vehicleId: string): Promise<void> {
-  await db.select({ id: vehicles.id }).from(vehicles).where(eq(vehicles.id, vehicleId)).for("update");
   if (await db.$count(roadsideRequests, and(eq(roadsideRequests.vehicleId, vehicleId), isOpenCondition))) {
     throw new ApiError(409, "vehicle_has_open_request", `Vehicle has an open roadside request: id=${vehicleId}`);
   }

@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { getOnlyRow, type Database } from "../../db/database";
 import { ApiError, createIdConflictError, createNotFoundError } from "../../http/errors";
 import type { Context } from "../../http/route";
+import { lockUser } from "../account/lock";
 import { users } from "../account/tables";
 import { attachPeriods } from "../policies/periods";
 import { policies } from "../policies/tables";
@@ -53,11 +54,11 @@ async function insertRequest(
   input: RoadsideRequestInput,
 ): Promise<RoadsideRequest | undefined> {
   const { db, now, userId } = context;
+  await lockUser(db, userId);
   const [vehicle] = await db
     .select()
     .from(vehicles)
-    .where(and(eq(vehicles.id, input.vehicleId), eq(vehicles.userId, userId)))
-    .for("key share");
+    .where(and(eq(vehicles.id, input.vehicleId), eq(vehicles.userId, userId)));
   if (!vehicle) throw createNotFoundError("Vehicle", input.vehicleId);
   const user = getOnlyRow(await db.select({ name: users.name }).from(users).where(eq(users.id, userId)));
 

@@ -54,7 +54,7 @@ export function QuotesPage(): ReactElement {
   return (
     <Page
       title="Quotes"
-      description="To do lists requests without an offer and drivers who want a call, oldest first."
+      description="Requests that need an offer, and drivers who want a call, oldest first."
       toolbar={
         <>
           <SearchInput label="Search driver or plate" value={search} onChange={setSearch} />

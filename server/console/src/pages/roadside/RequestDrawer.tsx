@@ -88,7 +88,7 @@ export function RequestDrawer({ requestId, onClose }: { requestId: string; onClo
     >
       <QueryContent
         query={query}
-        notFoundMessage="The driver deleted their account, which withdrew this request. Send no unit."
+        notFoundMessage="The driver deleted their account, which removes their requests. No unit is needed."
       >
         {(loadedRequest) => <RequestDetails request={loadedRequest} />}
       </QueryContent>

@@ -19,3 +19,15 @@
   border-color: var(--primary);
   color: var(--primary);
 }
+
+@media (width <= 1024px) {
+  .week-strip {
+    gap: 4px;
+  }
+  .week-strip .day {
+    padding-inline: 0;
+  }
+  .week-strip small {
+    font-size: 12px;
+  }
+}
