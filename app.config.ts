@@ -48,11 +48,8 @@ export function createAppConfig(environment: NodeJS.ProcessEnv): ExpoConfig {
       package: "id.kemudi.app",
       allowBackup: false,
       adaptiveIcon: { foregroundImage: "./assets/logo.png", backgroundColor: BRAND_COLOR },
-      blockedPermissions: [
-        "android.permission.SYSTEM_ALERT_WINDOW",
-        "android.permission.READ_EXTERNAL_STORAGE",
-        "android.permission.WRITE_EXTERNAL_STORAGE",
-      ],
+      // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker needs it to open the camera before Android 10.
+      blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.READ_EXTERNAL_STORAGE"],
     },
     plugins: [
       "expo-background-task",

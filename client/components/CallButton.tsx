@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdapters } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
+import { formatPhone } from "@/lib/i18n/format";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -40,7 +41,7 @@ export function CallAction({ phone, children }: CallActionProps): ReactElement {
       >
         <Card>
           <AppText variant="title" isCentered selectable>
-            {phone}
+            {formatPhone(phone)}
           </AppText>
         </Card>
         <Button label={t("call.copy")} icon="copy" onPress={copyNumber} />

@@ -37,7 +37,13 @@ describe("native configuration", () => {
       .filter(({ $: attributes }) => attributes["tools:node"] !== "remove")
       .map(({ $: attributes }) => attributes["android:name"].replace("android.permission.", ""));
 
-    assert.deepEqual(permissions.sort(), ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION", "INTERNET", "VIBRATE"]);
+    assert.deepEqual(permissions.sort(), [
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "INTERNET",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
   });
 
   it("asks iOS only for permissions that the app uses", () => {

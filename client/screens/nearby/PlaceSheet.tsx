@@ -6,9 +6,9 @@ import { CallAction } from "@/components/CallButton";
 import { Row, RowGroup } from "@/components/Row";
 import { Sheet } from "@/components/Sheet";
 import type { Place } from "@/hooks/queries/places";
+import { useMapApp } from "@/hooks/useMapApp";
 import { CATEGORY_STYLES } from "./categories";
 import { useDistanceText } from "./useDistanceText";
-import { useMapApp } from "@/hooks/useMapApp";
 
 interface PlaceSheetProps {
   place: Place;
