@@ -62,6 +62,15 @@ describe("access tokens", () => {
     expect((await server.requestAs(driver).get("/me")).status).toBe(401);
   });
 
+  it("answers each of many parallel requests as its own user", async () => {
+    const drivers = await Promise.all(Array.from({ length: 20 }, () => createDriver(server)));
+    const principals = [{ headers: { Authorization: "Bearer unknown" } }, ...drivers];
+
+    const responses = await Promise.all(principals.map((principal) => server.requestAs(principal).get("/me")));
+
+    expect(responses.map(({ body }) => body.id)).toEqual([undefined, ...drivers.map(({ id }) => id)]);
+  });
+
   it("extends a token on each use", async () => {
     const driver = await createDriver(server);
     server.clock.advanceTime(60 * DAY_MS);

@@ -1,3 +1,4 @@
+import DataLoader from "dataloader";
 import { differenceInHours, subDays } from "date-fns";
 import { and, eq, lt, sql, type SQL } from "drizzle-orm";
 import { definePreparedQuery, type Database } from "../../db/database";
@@ -14,13 +15,21 @@ const LAST_USE_PRECISION_HOURS = 1;
 
 type TokenContext = Pick<Context, "db" | "now">;
 
-const getTokenQuery = definePreparedQuery((db) =>
-  db
-    .select({ userId: accessTokens.userId, lastUsedAt: accessTokens.lastUsedAt })
+/** Requests that arrive in the same event loop turn share one round trip. Nothing is cached. */
+const getTokenLoader = definePreparedQuery((db) => {
+  const query = db
+    .select()
     .from(accessTokens)
-    .where(eq(accessTokens.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("find_access_token"),
-);
+    .where(sql`${accessTokens.tokenHash} = any(${sql.placeholder("tokenHashes")})`)
+    .prepare("find_access_tokens");
+  return new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const tokens = await query.execute({ tokenHashes });
+      return tokenHashes.map((tokenHash) => tokens.find((token) => token.tokenHash === tokenHash));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
+});
 
 export async function issueAccessToken({ db, now }: TokenContext, userId: string): Promise<string> {
   const accessToken = generateToken();
@@ -30,7 +39,7 @@ export async function issueAccessToken({ db, now }: TokenContext, userId: string
 
 /** Returns the ID of the token's user, or null if the token is unknown or expired. */
 export async function findTokenUserId({ db, now }: TokenContext, tokenHash: string): Promise<string | null> {
-  const [token] = await getTokenQuery(db).execute({ tokenHash });
+  const token = await getTokenLoader(db).load(tokenHash);
   if (!token) return null;
   const idleHours = differenceInHours(now, token.lastUsedAt);
   if (idleHours >= TOKEN_IDLE_DAYS * 24) return null;

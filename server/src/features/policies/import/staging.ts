@@ -126,6 +126,8 @@ export async function writeComparedRows(db: Database, now: Date): Promise<void> 
     update policies set holder_name = compared.holder_name, plate = compared.plate
     from compared_rows compared
     where policies.id = compared.policy_id and outcome = 'changed' and changed_columns && '{holderName, plate}'`);
+  // Every search would otherwise read the unmerged entries, until the next vacuum.
+  await db.execute(sql`select gin_clean_pending_list('policies_search_text_index')`);
   // With the statistics of a small table, each period's foreign key check and each search would scan all policies.
   await db.execute(sql`analyze policies`);
   await db.execute(sql`
