@@ -39,7 +39,7 @@ module.exports = defineConfig(
       "import/no-named-as-default-member": "off",
     },
   },
-  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly", __filename: "readonly" } } },
   { files: ["tests/**"], rules: { "no-empty-pattern": "error" } },
   restrictImports(["client/**"], []),
   restrictImports(["client/{components,hooks}/**"], [NO_SCREENS]),

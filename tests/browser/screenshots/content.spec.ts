@@ -47,4 +47,12 @@ test("Inbox and News without content", async ({ app, server }) => {
   await app.open();
   await app.press("Inbox");
   await app.capture("inbox-error");
+  await app.breakRequests("/inbox", "hang");
+  await app.open();
+  await app.press("Inbox");
+  await app.capture("inbox-loading");
+  await app.breakRequests("/news", "error");
+  await app.open();
+  await app.press("News");
+  await app.capture("news-error");
 });

@@ -23,3 +23,15 @@ it("stops tracking a marker's view after its first render", () => {
 
   expect(screen.UNSAFE_getByType("Marker").props.tracksViewChanges).toBe(false);
 });
+
+it("moves the camera to the same region again when cameraKey changes", () => {
+  const MapView = createMapView({ hasGoogleMapsKey: { android: true, ios: true } });
+  const animateToRegion = jest.fn();
+  const props = { colorScheme: "light", region: { lat: -6.2, lng: 106.8, latDelta: 1, lngDelta: 1 }, markers: [] };
+  render(<MapView {...props} cameraKey={0} />, { createNodeMock: () => ({ animateToRegion }) });
+  act(() => screen.UNSAFE_getByType("NativeMapView").props.onMapReady());
+
+  screen.rerender(<MapView {...props} cameraKey={1} />);
+
+  expect(animateToRegion).toHaveBeenCalledTimes(2);
+});
