@@ -14,19 +14,21 @@ import { formatPhone } from "@/lib/i18n/format";
 
 function PhotoGrid({ photos }: Pick<ClaimDetail, "photos">): ReactElement {
   const { t } = useTranslation("claims");
-  const [openPhoto, setOpenPhoto] = useState<{ id: string; label: string } | null>(null);
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  const labeledPhotos = photos.map(({ id }, index) => ({
+    id,
+    label: t("report.photo", { number: index + 1, total: photos.length }),
+  }));
+  const openPhoto = labeledPhotos.find(({ id }) => id === openPhotoId);
   return (
     <Inline isWrapping>
-      {photos.map(({ id }, index) => {
-        const label = t("report.photo", { number: index + 1, total: photos.length });
-        return (
-          <Touchable key={id} label={label} onPress={() => setOpenPhoto({ id, label })}>
-            <Photo photo={id} label="" style={styles.thumbnail} />
-          </Touchable>
-        );
-      })}
+      {labeledPhotos.map(({ id, label }) => (
+        <Touchable key={id} label={label} onPress={() => setOpenPhotoId(id)}>
+          <Photo photo={id} label="" style={styles.thumbnail} />
+        </Touchable>
+      ))}
       {openPhoto && (
-        <Sheet isOpen title={openPhoto.label} onClose={() => setOpenPhoto(null)}>
+        <Sheet isOpen title={openPhoto.label} onClose={() => setOpenPhotoId(null)}>
           <Photo photo={openPhoto.id} size="full" contentFit="contain" label={openPhoto.label} style={styles.photo} />
         </Sheet>
       )}

@@ -47,7 +47,7 @@ test("Reporting a claim", async ({ app, page }) => {
   await app.capture("home-unsent-claim");
   await app.press(/^Saved on this phone/);
   await page.context().setOffline(false);
-  await page.getByText("We have your report").waitFor();
+  await page.getByRole("heading", { name: "We have your report" }).waitFor();
   await app.capture("claim-sent");
 });
 
@@ -75,7 +75,7 @@ test("Reporting without coverage, slots or a policy", async ({ app, page, server
   await app.capture("claim-step5-warnings");
   await page.context().setOffline(false);
   await app.press("Submit claim");
-  await page.getByText("We have your report").waitFor();
+  await page.getByRole("heading", { name: "We have your report" }).waitFor();
   await app.capture("claim-sent-unbooked");
   await app.press("Book survey");
   await app.press(/^10:00 WIB/);

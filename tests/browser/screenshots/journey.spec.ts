@@ -10,7 +10,7 @@ test("a new driver's claim goes from sign-up to closed", async ({ app, page, ser
   test.slow();
   const staffPage = await browser.newPage({ viewport: { width: 1360, height: 900 } });
   const expectOnPhone = (text: string | RegExp) =>
-    expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+    expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
 
   await test.step("the driver signs up with the e-mailed code", async () => {
     await app.open(null);

@@ -20,6 +20,7 @@ test("a roadside request from the form to its end", async ({ app, page, server }
   await server.call("sendRoadsideCommand", id, { action: "assign", unitName: "Unit Selatan 04", etaMinutes: 12 });
   await server.call("sendRoadsideCommand", id, { action: "depart" });
   await page.getByText("12 min", { exact: true }).waitFor();
+  await page.getByRole("alert").waitFor({ state: "detached" });
   await app.capture("roadside-en-route");
   await app.press("Back");
   await app.capture("roadside-home-card");
@@ -53,6 +54,8 @@ test("roadside history and the other states", async ({ app, page, server }) => {
   await app.capture("roadside-poor-fix");
   await app.breakRequests("/roadside-requests", "error");
   await app.press("Yes, send request");
+  await page.getByRole("alert").waitFor();
+  await page.getByRole("alert").waitFor({ state: "detached" });
   await app.capture("roadside-unconfirmed");
   await page.unrouteAll();
 
