@@ -17,8 +17,6 @@ export const common = {
   openSettings: "Open settings",
   chooseDate: "Choose a date",
   chooseTime: "Choose a time",
-  hour: "Hour",
-  minute: "Minute",
   showPassword: "Show password",
   hidePassword: "Hide password",
   offlineBanner: "You're offline. Showing what was saved.",

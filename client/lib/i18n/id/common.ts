@@ -19,8 +19,6 @@ export const common: typeof en = {
   openSettings: "Buka pengaturan",
   chooseDate: "Pilih tanggal",
   chooseTime: "Pilih jam",
-  hour: "Jam",
-  minute: "Menit",
   showPassword: "Tampilkan kata sandi",
   hidePassword: "Sembunyikan kata sandi",
   offlineBanner: "Anda sedang offline. Menampilkan data tersimpan.",

@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Context } from "../../http/route";
 import type { Job } from "../../jobs/job";
 import { notifyAllUsers } from "../notifications/service";
@@ -16,9 +16,9 @@ function getPreview(body: string): string {
 
 /** Notifies all users of each published message, once. Call this in a transaction. */
 export async function announceDueMessages(context: AnnouncementContext): Promise<void> {
-  const messages = await context.db
-    .update(contentItems)
-    .set({ isAnnounced: true })
+  const dueMessageIds = context.db
+    .select({ id: contentItems.id })
+    .from(contentItems)
     .where(
       and(
         eq(contentItems.kind, "message"),
@@ -26,6 +26,12 @@ export async function announceDueMessages(context: AnnouncementContext): Promise
         buildStatusCondition("published", context.now),
       ),
     )
+    // The transaction that holds a message's lock announces it. Waiting for that one could deadlock.
+    .for("no key update", { skipLocked: true });
+  const messages = await context.db
+    .update(contentItems)
+    .set({ isAnnounced: true })
+    .where(inArray(contentItems.id, dueMessageIds))
     .returning();
   for (const { id, title, body } of messages) {
     await notifyAllUsers(context, { kind: "inbox", targetId: id, title, body: getPreview(body), isSilent: false });
