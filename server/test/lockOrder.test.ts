@@ -94,19 +94,16 @@ it("locks a cancelled slot's drivers in ID order", async () => {
 it("locks the user before the vehicle in a roadside request", async () => {
   const driver = await createPolicyholder(server);
   const vehicleId = driver.vehicle.id;
-  const request = server
-    .requestAs(driver)
-    .post("/roadside-requests")
-    .send({
-      id: randomUUID(),
-      vehicleId,
-      problem: "battery",
-      lat: -6.26,
-      lng: 106.81,
-      accuracyMeters: 12,
-      note: null,
-      callbackPhone: driver.phone,
-    });
+  const request = server.requestAs(driver).post("/roadside-requests").send({
+    id: randomUUID(),
+    vehicleId,
+    problem: "battery",
+    lat: -6.26,
+    lng: 106.81,
+    accuracyMeters: 12,
+    note: null,
+    callbackPhone: driver.phone,
+  });
 
   expect(await sendBetweenLocks(buildRowLock("users", driver.id), buildRowLock("vehicles", vehicleId), request)).toBe(
     201,

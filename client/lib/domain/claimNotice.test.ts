@@ -11,9 +11,13 @@ it.each([
 });
 
 it("reminds at 09:00 on the day before the last day", () => {
-  expect(getNoticeReminderTime(period, new Date("2027-01-01T12:00:00+09:00"))).toEqual(new Date("2027-01-05T09:00:00+09:00"));
+  expect(getNoticeReminderTime(period, new Date("2027-01-01T12:00:00+09:00"))).toEqual(
+    new Date("2027-01-05T09:00:00+09:00"),
+  );
 });
 
 it("reminds an hour after a draft that began later than that", () => {
-  expect(getNoticeReminderTime(period, new Date("2027-01-06T12:00:00+09:00"))).toEqual(new Date("2027-01-06T13:00:00+09:00"));
+  expect(getNoticeReminderTime(period, new Date("2027-01-06T12:00:00+09:00"))).toEqual(
+    new Date("2027-01-06T13:00:00+09:00"),
+  );
 });

@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from "zustand";
 import type { KeyValueStorage, LocalPhoto } from "@/lib/adapters/types";
 import type { Schemas } from "@/lib/api/types";
-import { isDraftBlank, MAX_CLAIM_PHOTO_COUNT, type ClaimDraft, type DraftPhoto, type PhotoPrompt } from "@/lib/domain/claimDraft";
+import {
+  isDraftBlank,
+  MAX_CLAIM_PHOTO_COUNT,
+  type ClaimDraft,
+  type DraftPhoto,
+  type PhotoPrompt,
+} from "@/lib/domain/claimDraft";
 import type { AccountPhotos } from "@/lib/session/accountPhotos";
 
 const STORAGE_KEY = "claimDrafts";
@@ -52,7 +58,9 @@ export function createClaimDraftStore(
     }
 
     function changeDraft(draftId: string, getChanges: (draft: ClaimDraft) => Partial<ClaimDraft>): Promise<void> {
-      return saveDrafts(get().drafts.map((draft) => (draft.id === draftId ? { ...draft, ...getChanges(draft) } : draft)));
+      return saveDrafts(
+        get().drafts.map((draft) => (draft.id === draftId ? { ...draft, ...getChanges(draft) } : draft)),
+      );
     }
 
     return {
@@ -78,9 +86,14 @@ export function createClaimDraftStore(
         // The driver can submit or delete the draft while a large selection is still being resized.
         const draft = findDraft(draftId);
         const freeCount = draft && draft.state !== "posted" ? MAX_CLAIM_PHOTO_COUNT - draft.photos.length : 0;
-        const addedPhotos = localPhotos.slice(0, freeCount).map((photo): DraftPhoto => ({ ...photo, prompt, uploadState: "pending" }));
+        const addedPhotos = localPhotos
+          .slice(0, freeCount)
+          .map((photo): DraftPhoto => ({ ...photo, prompt, uploadState: "pending" }));
         for (const photo of localPhotos.slice(freeCount)) photos.deletePhoto(photo);
-        await changeDraft(draftId, (current) => ({ photos: [...current.photos, ...addedPhotos], pendingPhotoPrompt: undefined }));
+        await changeDraft(draftId, (current) => ({
+          photos: [...current.photos, ...addedPhotos],
+          pendingPhotoPrompt: undefined,
+        }));
       },
       async removePhoto(draftId, photo) {
         await get().updatePhotos(draftId, (draftPhotos) => draftPhotos.filter(({ id }) => id !== photo.id));

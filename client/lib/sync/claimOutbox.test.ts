@@ -26,7 +26,10 @@ const queuedDraft: ClaimDraft = {
 function setUpOutbox() {
   const photos = { uploadPhoto: jest.fn().mockResolvedValue(undefined), deletePhoto: jest.fn() };
   const postReport = jest.fn().mockResolvedValue({ data: { id: queuedDraft.id, survey: null } });
-  const store = createClaimDraftStore({ getItem: async () => JSON.stringify([queuedDraft]), setItem: async () => undefined }, photos);
+  const store = createClaimDraftStore(
+    { getItem: async () => JSON.stringify([queuedDraft]), setItem: async () => undefined },
+    photos,
+  );
   const outbox = createClaimOutbox({ store, photos, api: { POST: postReport } as unknown as ApiClient });
 
   async function runOutbox(durationMs = 0) {
@@ -62,7 +65,9 @@ it("retries by itself after a timeout, with the same report", async () => {
 
 it("uploads a photo again after it expired on the server", async () => {
   const { postReport, runOutbox, listUploadedIds } = setUpOutbox();
-  postReport.mockRejectedValueOnce(new ApiError(422, "photo_missing", [{ field: "first", code: "photo_missing", message: "" }]));
+  postReport.mockRejectedValueOnce(
+    new ApiError(422, "photo_missing", [{ field: "first", code: "photo_missing", message: "" }]),
+  );
 
   await runOutbox(1000);
 

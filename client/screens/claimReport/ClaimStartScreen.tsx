@@ -45,7 +45,10 @@ function ReportFacts(): ReactElement {
 
 export function ClaimStartScreen({ navigation }: ScreenProps<"ClaimStart">): ReactElement {
   const { t } = useTranslation(["claimReport", "common"]);
-  const { loadState, loadDrafts } = useClaimDraftStore((state) => ({ loadState: state.loadState, loadDrafts: state.loadDrafts }));
+  const { loadState, loadDrafts } = useClaimDraftStore((state) => ({
+    loadState: state.loadState,
+    loadDrafts: state.loadDrafts,
+  }));
   const drafts = useUnsentClaims();
   const startDraft = useStartDraft();
 
@@ -72,7 +75,11 @@ export function ClaimStartScreen({ navigation }: ScreenProps<"ClaimStart">): Rea
       {drafts.length > 0 && (
         <RowGroup>
           {drafts.map((draft) => (
-            <UnsentClaimRow key={draft.id} draft={draft} onPress={() => navigation.replace("ClaimReport", { draftId: draft.id })} />
+            <UnsentClaimRow
+              key={draft.id}
+              draft={draft}
+              onPress={() => navigation.replace("ClaimReport", { draftId: draft.id })}
+            />
           ))}
         </RowGroup>
       )}
@@ -80,10 +87,20 @@ export function ClaimStartScreen({ navigation }: ScreenProps<"ClaimStart">): Rea
         <SummaryLabel>{t(drafts.length > 0 ? "start.anotherLabel" : "start.label")}</SummaryLabel>
         <SummaryTitle role="heading">{t("start.heading")}</SummaryTitle>
         <SummaryBody>{t("start.message")}</SummaryBody>
-        <Button label={t("start.justHappened")} icon="alert-triangle" variant="onSummary" onPress={() => navigation.replace("ClaimScene")} />
+        <Button
+          label={t("start.justHappened")}
+          icon="alert-triangle"
+          variant="onSummary"
+          onPress={() => navigation.replace("ClaimScene")}
+        />
       </SummaryCard>
       <RowGroup>
-        <Row icon="calendar" title={t("start.earlier")} detail={t("start.earlierDetail")} onPress={() => startDraft()} />
+        <Row
+          icon="calendar"
+          title={t("start.earlier")}
+          detail={t("start.earlierDetail")}
+          onPress={() => startDraft()}
+        />
       </RowGroup>
       <OfflineBanner message={t("start.offline")} />
       <ReportFacts />

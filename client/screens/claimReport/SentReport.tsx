@@ -52,7 +52,11 @@ export function SentReport({ receipt, isSlotLost }: SentClaim): ReactElement {
       {isSlotLost && <Banner tone="warning" icon="calendar" message={t("sent.slotLost")} />}
       <Section title={t(survey ? "sent.surveyBooked" : "sent.nextStep")}>
         <RowGroup>
-          {survey ? <SurveyRow survey={survey} /> : <Row icon="calendar" tone="warning" title={t("sent.bookTitle")} detail={t("sent.bookDetail")} />}
+          {survey ? (
+            <SurveyRow survey={survey} />
+          ) : (
+            <Row icon="calendar" tone="warning" title={t("sent.bookTitle")} detail={t("sent.bookDetail")} />
+          )}
           <Row icon="file-text" tone="accent" title={t("sent.documentsTitle")} detail={t("sent.documentsDetail")} />
         </RowGroup>
       </Section>

@@ -33,7 +33,8 @@ function SlotGrid({ location, slots, value, onChange }: SlotGridProps): ReactEle
   const { t } = useTranslation("claimReport");
   const { formatDate, formatTime } = useFormat();
   const { colors } = useTheme();
-  const getSlotDate = ({ start }: { start: string }): string => getZonedDateTime(new Date(start), location.timeZone).date;
+  const getSlotDate = ({ start }: { start: string }): string =>
+    getZonedDateTime(new Date(start), location.timeZone).date;
   const [chosenDate, setChosenDate] = useState(value && getSlotDate(value));
   const dates = [...new Set(slots.map(getSlotDate))];
   const shownDate = dates.find((date) => date === chosenDate) ?? dates[0];
@@ -62,9 +63,19 @@ function SlotGrid({ location, slots, value, onChange }: SlotGridProps): ReactEle
 
   return (
     <Section title={t("booking.dayAndTime")}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.dates} contentContainerStyle={styles.dateList}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.dates}
+        contentContainerStyle={styles.dateList}
+      >
         {dates.map((date) => (
-          <Chip key={date} label={formatDate(date, "weekday")} isSelected={date === shownDate} onPress={() => setChosenDate(date)} />
+          <Chip
+            key={date}
+            label={formatDate(date, "weekday")}
+            isSelected={date === shownDate}
+            onPress={() => setChosenDate(date)}
+          />
         ))}
       </ScrollView>
       <Inline isWrapping align="stretch" role="radiogroup">
@@ -81,7 +92,13 @@ interface SlotPickerProps extends ChoiceProps {
   unavailableMessage: string;
 }
 
-export function SlotPicker({ origin, initialLocationId, unavailableMessage, value, onChange }: SlotPickerProps): ReactElement {
+export function SlotPicker({
+  origin,
+  initialLocationId,
+  unavailableMessage,
+  value,
+  onChange,
+}: SlotPickerProps): ReactElement {
   const { t } = useTranslation(["claimReport", "common"]);
   const [locationId, setLocationId] = useState(initialLocationId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -114,8 +131,17 @@ export function SlotPicker({ origin, initialLocationId, unavailableMessage, valu
           />
         </RowGroup>
       </Section>
-      {isPlaceholderData ? <Skeleton rowCount={2} /> : <SlotGrid key={location.id} slots={data.slots} {...{ location, value, onChange }} />}
-      <Sheet isOpen={isSheetOpen} title={t("booking.chooseLocation")} message={t("booking.nearestFirst")} onClose={() => setIsSheetOpen(false)}>
+      {isPlaceholderData ? (
+        <Skeleton rowCount={2} />
+      ) : (
+        <SlotGrid key={location.id} slots={data.slots} {...{ location, value, onChange }} />
+      )}
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t("booking.chooseLocation")}
+        message={t("booking.nearestFirst")}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <RowGroup>
           {data.locations.map((option) => (
             <Row

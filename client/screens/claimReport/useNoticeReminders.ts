@@ -27,10 +27,14 @@ export function useNoticeReminders(): void {
       countNoticeDaysLeft(period, fireAt) < 0
         ? t("notice.lateMessage")
         : t("notice.reminderBody", { date: formatDate(getNoticeDeadline(period), "weekday") });
-    return [{ id: `claim_draft.${id}`, kind: "claim_draft", targetId: id, title: t("notice.reminderTitle"), body, fireAt }];
+    return [
+      { id: `claim_draft.${id}`, kind: "claim_draft", targetId: id, title: t("notice.reminderTitle"), body, fireAt },
+    ];
   }
 
-  const scheduleReminders = useEffectEvent(() => notifications.replaceScheduled("claim_draft", drafts.flatMap(buildReminders)));
+  const scheduleReminders = useEffectEvent(() =>
+    notifications.replaceScheduled("claim_draft", drafts.flatMap(buildReminders)),
+  );
   // Typing changes a draft often, and its reminder rarely.
   const scheduleKey = drafts.map(({ id, incidentDate }) => `${id}:${incidentDate}`).join();
   useEffect(() => {

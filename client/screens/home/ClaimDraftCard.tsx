@@ -11,7 +11,11 @@ export function ClaimDraftCard(): ReactElement | null {
   return (
     <RowGroup>
       {drafts.map((draft) => (
-        <UnsentClaimRow key={draft.id} draft={draft} onPress={() => navigation.navigate("ClaimReport", { draftId: draft.id })} />
+        <UnsentClaimRow
+          key={draft.id}
+          draft={draft}
+          onPress={() => navigation.navigate("ClaimReport", { draftId: draft.id })}
+        />
       ))}
     </RowGroup>
   );

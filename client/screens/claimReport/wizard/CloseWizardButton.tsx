@@ -24,7 +24,12 @@ export function CloseWizardButton({ draftId }: { draftId: string }): ReactElemen
   return (
     <>
       <IconButton label={t("wizard.close")} icon="x" onPress={() => setIsSheetOpen(true)} />
-      <Sheet isOpen={isSheetOpen} title={t("wizard.closeTitle")} message={t("wizard.closeMessage")} onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t("wizard.closeTitle")}
+        message={t("wizard.closeMessage")}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <Button label={t("wizard.keepDraft")} onPress={leaveWizard} />
         <Button label={t("wizard.deleteDraft")} variant="danger" onPress={deleteDraft} />
       </Sheet>

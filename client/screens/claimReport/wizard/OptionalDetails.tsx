@@ -31,7 +31,11 @@ export function OptionalDetails({ draft, onChange }: Pick<StepProps, "draft" | "
     ];
     return (
       <Field label={t(`details.${field}.question`)} isOptional>
-        <ChoiceChips choices={choices} value={draft[field]} onChange={(answer) => onChange({ [field]: answer === draft[field] ? undefined : answer })} />
+        <ChoiceChips
+          choices={choices}
+          value={draft[field]}
+          onChange={(answer) => onChange({ [field]: answer === draft[field] ? undefined : answer })}
+        />
       </Field>
     );
   }
@@ -71,7 +75,12 @@ export function OptionalDetails({ draft, onChange }: Pick<StepProps, "draft" | "
         </>
       ) : (
         <RowGroup>
-          <Row icon="user-plus" title={t("details.addOtherParty")} detail={t("details.addOtherPartyDetail")} onPress={() => setIsOtherPartyShown(true)} />
+          <Row
+            icon="user-plus"
+            title={t("details.addOtherParty")}
+            detail={t("details.addOtherPartyDetail")}
+            onPress={() => setIsOtherPartyShown(true)}
+          />
         </RowGroup>
       )}
     </>

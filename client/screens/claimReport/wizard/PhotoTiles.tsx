@@ -21,7 +21,8 @@ export function DraftPhotoTile({ photo, onRemove }: { photo: DraftPhoto; onRemov
     activeUpload?.photoId === photo.id ? Math.round(activeUpload.fraction * 100) : undefined,
   );
   const name = t(`photos.prompts.${photo.prompt}`);
-  const status = percent === undefined ? t(`photos.uploadStates.${photo.uploadState}`) : t("photos.uploading", { percent });
+  const status =
+    percent === undefined ? t(`photos.uploadStates.${photo.uploadState}`) : t("photos.uploading", { percent });
   const isRefused = photo.uploadState === "refused";
 
   return (
@@ -32,7 +33,11 @@ export function DraftPhotoTile({ photo, onRemove }: { photo: DraftPhoto; onRemov
           <Icon name="x" size={16} color={fixedColors.white} />
         </View>
       </Touchable>
-      <LinearGradient aria-hidden colors={[fixedColors.clear, fixedColors.scrim, fixedColors.black]} style={styles.caption}>
+      <LinearGradient
+        aria-hidden
+        colors={[fixedColors.clear, fixedColors.scrim, fixedColors.black]}
+        style={styles.caption}
+      >
         <Inline>
           <AppText variant="smallStrong" color={fixedColors.white} style={styles.name}>
             {isRefused ? status : name}
@@ -55,7 +60,11 @@ export function PhotoPromptTile({ prompt, onPress }: { prompt: PhotoPrompt; onPr
   const { colors } = useTheme();
   const name = t(`photos.prompts.${prompt}`);
   return (
-    <Touchable label={t("photos.take", { name })} onPress={onPress} style={[styles.tile, styles.prompt, { borderColor: colors.neutral }]}>
+    <Touchable
+      label={t("photos.take", { name })}
+      onPress={onPress}
+      style={[styles.tile, styles.prompt, { borderColor: colors.neutral }]}
+    >
       <Icon name="camera" size={26} tone="primary" />
       <AppText variant="bodyStrong" tone="primary" isCentered>
         {name}
@@ -68,9 +77,28 @@ export function PhotoPromptTile({ prompt, onPress }: { prompt: PhotoPrompt; onPr
 }
 
 const styles = StyleSheet.create({
-  tile: { width: "48.5%", minHeight: 156, justifyContent: "space-between", borderRadius: radii.card, overflow: "hidden" },
-  prompt: { alignItems: "center", justifyContent: "center", gap: spacing.xs, padding: spacing.sm, borderWidth: 1, borderStyle: "dashed" },
-  removeButton: { alignSelf: "flex-end", width: sizes.touchTarget, height: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+  tile: {
+    width: "48.5%",
+    minHeight: 156,
+    justifyContent: "space-between",
+    borderRadius: radii.card,
+    overflow: "hidden",
+  },
+  prompt: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderStyle: "dashed",
+  },
+  removeButton: {
+    alignSelf: "flex-end",
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   removeDisc: { padding: 6, borderRadius: radii.pill, backgroundColor: fixedColors.scrim },
   caption: { paddingHorizontal: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
   name: { flex: 1 },

@@ -24,11 +24,21 @@ export function PolicyNotes({ draft, coverage: { period, gap } }: Pick<StepProps
             detail={t(period.deductible > 0 ? "notes.deductibleDetail" : "notes.noDeductibleDetail")}
           />
         )}
-        {gap !== "none" && <Row icon="shield-off" tone="warning" title={t("notes.uncovered")} detail={t("incident.maybeUncovered")} />}
+        {gap !== "none" && (
+          <Row icon="shield-off" tone="warning" title={t("notes.uncovered")} detail={t("incident.maybeUncovered")} />
+        )}
         {warnings.map((warning) => (
-          <Row key={warning} icon="alert-triangle" tone="warning" title={t(`notes.${warning}`)} detail={t(`notes.${warning}Detail`)} />
+          <Row
+            key={warning}
+            icon="alert-triangle"
+            tone="warning"
+            title={t(`notes.${warning}`)}
+            detail={t(`notes.${warning}Detail`)}
+          />
         ))}
-        {notice && notice.daysLeft < 0 && <Row icon="clock" tone="warning" title={notice.label} detail={t("notice.lateMessage")} />}
+        {notice && notice.daysLeft < 0 && (
+          <Row icon="clock" tone="warning" title={notice.label} detail={t("notice.lateMessage")} />
+        )}
       </RowGroup>
     </Section>
   );

@@ -32,10 +32,17 @@ export function StepIndicator({ stepIndex }: { stepIndex: number }): ReactElemen
   }
 
   return (
-    <Inline accessible role="progressbar" aria-label={t("wizard.progress", { step: stepIndex + 1, total: WIZARD_STEPS.length })} style={styles.indicator}>
+    <Inline
+      accessible
+      role="progressbar"
+      aria-label={t("wizard.progress", { step: stepIndex + 1, total: WIZARD_STEPS.length })}
+      style={styles.indicator}
+    >
       {WIZARD_STEPS.map((step, index) => (
         <Fragment key={step}>
-          {index > 0 && <View style={[styles.line, { backgroundColor: index <= stepIndex ? colors.primary : colors.border }]} />}
+          {index > 0 && (
+            <View style={[styles.line, { backgroundColor: index <= stepIndex ? colors.primary : colors.border }]} />
+          )}
           {renderMarker(index)}
         </Fragment>
       ))}

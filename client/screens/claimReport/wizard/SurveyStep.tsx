@@ -21,7 +21,12 @@ export function SurveyStep({ draft: { position, survey }, onChange }: StepProps)
       {survey && (
         <Section title={t("survey.choice")}>
           <RowGroup>
-            <SurveyRow survey={survey} trailing={<IconButton label={t("survey.clear")} icon="x" onPress={() => onChange({ survey: undefined })} />} />
+            <SurveyRow
+              survey={survey}
+              trailing={
+                <IconButton label={t("survey.clear")} icon="x" onPress={() => onChange({ survey: undefined })} />
+              }
+            />
           </RowGroup>
         </Section>
       )}
