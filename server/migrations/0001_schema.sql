@@ -516,6 +516,7 @@ CREATE INDEX "memberships_share_until_index" ON "memberships" USING btree ("shar
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_expires_at_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "places_category_lat_lng_index" ON "places" USING btree ("category","lat","lng");--> statement-breakpoint
+CREATE INDEX "places_name_index" ON "places" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "policies_user_id_index" ON "policies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "policies_plate_index" ON "policies" USING btree ("plate");--> statement-breakpoint
 CREATE INDEX "policies_created_at_id_index" ON "policies" USING btree ("created_at","id");--> statement-breakpoint

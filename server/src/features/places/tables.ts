@@ -14,7 +14,7 @@ export const places = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
   },
-  (table) => [index().on(table.category, table.lat, table.lng)],
+  (table) => [index().on(table.category, table.lat, table.lng), index().using("gin", table.name.op("gin_trgm_ops"))],
 );
 
 /** The entries of data/seedPlaces.csv that an import has superseded. */
