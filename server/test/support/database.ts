@@ -17,5 +17,14 @@ export async function createTemporaryDatabase(templateName = "template0") {
   await executeAdminStatement(`create database ${name} template ${templateName}`);
   const url = new URL(loadDatabaseUrl(process.env));
   url.pathname = name;
-  return { name, url: url.href, drop: () => executeAdminStatement(`drop database ${name} with (force)`) };
+
+  // `with (force)` fails for a role that is not a superuser while autovacuum is connected.
+  async function drop() {
+    await executeAdminStatement(
+      `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+    );
+    await executeAdminStatement(`drop database ${name}`);
+  }
+
+  return { name, url: url.href, drop };
 }
