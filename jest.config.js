@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   "expo",
   "@expo",
   "@react-navigation",
-  "@shopify/flash-list",
   "color",
   "standard-navigation",
 ];

@@ -10,7 +10,7 @@ const executablePath =
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: "75%",
   reporter: "list",
   forbidOnly: true,
   use: {

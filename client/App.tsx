@@ -11,7 +11,6 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
 import { AppState } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -80,16 +79,14 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
   if (!services || !(areFontsLoaded || fontError)) return null;
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <ServicesContext value={services}>
-            <I18nextProvider i18n={services.i18n}>
-              <AppContent />
-            </I18nextProvider>
-          </ServicesContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <I18nextProvider i18n={services.i18n}>
+            <AppContent />
+          </I18nextProvider>
+        </ServicesContext>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,11 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { GroupedItem } from "./Row";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
 import { Stack } from "./Stack";
+
+const FIRST_SCREEN_ITEM_COUNT = 15;
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   items: Item[];
@@ -33,7 +34,7 @@ export function ListScreen<Item extends { id: string }>({
   return (
     <ScreenFrame {...frameProps}>
       {({ contentStyle, refreshControl }) => (
-        <FlashList
+        <FlatList
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) =>
@@ -57,8 +58,7 @@ export function ListScreen<Item extends { id: string }>({
             ) : null
           }
           onEndReached={() => pager?.hasNextPage && !pager.isFetching && pager.fetchNextPage()}
-          // A new first item must come into view.
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={FIRST_SCREEN_ITEM_COUNT}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={contentStyle}

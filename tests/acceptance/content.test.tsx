@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 import { randomUUID } from "expo-crypto";
 import {
   createPhone,
@@ -47,7 +47,7 @@ it("acceptance check 12: opening a message lowers the unread count, and a delete
   await pressControl("Delete message");
   await pressControl("Delete");
   await screen.findByText("Message deleted");
-  await act(() => screen.UNSAFE_getByType(FlashList).props.refreshControl.props.onRefresh());
+  await act(() => screen.UNSAFE_getByType(FlatList).props.refreshControl.props.onRefresh());
 
   expect(screen.getByText("Renew early")).toBeOnTheScreen();
   expect(screen.queryByText("Free flood check")).toBeNull();
@@ -90,7 +90,7 @@ it("loads the next page of news at the end of the list", async () => {
   for (let index = 0; index < 21; index++) await server.call("createContentItem", { kind: "news" });
   await launchAsDriver();
   await pressControl("News");
-  const getList = () => screen.UNSAFE_getByType(FlashList).props;
+  const getList = () => screen.UNSAFE_getByType(FlatList).props;
   await waitFor(() => expect(getList().data.length).toBeGreaterThan(0));
 
   await act(async () => getList().onEndReached());

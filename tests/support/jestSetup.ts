@@ -1,5 +1,4 @@
 import { configure } from "@testing-library/react-native";
-import "react-native-gesture-handler/jestSetup";
 
 // The Jest setups of these libraries replace their native modules.
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -14,15 +13,6 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }));
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const measureWindow = () => ({ x: 0, y: 0, width: 400, height: 900 });
-  return {
-    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-    measureParentSize: measureWindow,
-    measureFirstChildLayout: measureWindow,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
-  };
-});
 
 // Hermes lacks these.
 for (const name of ["PluralRules", "RelativeTimeFormat", "ListFormat"]) Reflect.deleteProperty(Intl, name);
